@@ -1,0 +1,24 @@
+import { json, Router } from 'express';
+import { object, string } from 'yup';
+import { mayEdit } from '../../core/entitlement.js';
+import { ApiError, bodyOf } from '../errors.js';
+
+const RECEIPT = object({ store: string().required(), receipt: string().required() });
+
+export const requireEntitlement =
+  ({ subscriptions }) =>
+  async (req, res, next) => {
+    if (!mayEdit(await subscriptions.current(req.entitlementRow), Date.now())) {
+      throw new ApiError(403, 'entitlement_required', 'Making changes needs a subscription.');
+    }
+    next();
+  };
+
+export const entitlementRoutes = ({ subscriptions }) =>
+  Router()
+    .get('/', async (req, res) => {
+      res.json({ entitlement: await subscriptions.current(req.entitlementRow) });
+    })
+    .post('/', json(), async (req, res) => {
+      res.json({ entitlement: await subscriptions.redeem(req.userId, bodyOf(req, RECEIPT)) });
+    });
