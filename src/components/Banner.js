@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+import { radius, space } from '../theme/tokens';
+import { themedStyles } from '../theme/useColours';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function Banner({ icon, text, action, ...props }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.banner} {...props}>
+      <Icon name={icon} tone="primary" />
+      <Text style={styles.text}>{text}</Text>
+      {action && <Button kind="plain" {...action} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginBottom: 6,
+    paddingLeft: 14,
+    paddingRight: space.xs,
+    borderRadius: radius.m,
+    backgroundColor: colours.tint,
+  },
+  text: { flexGrow: 1, flexBasis: 140, padding: space.m, fontSize: 15 },
+}));

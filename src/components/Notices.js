@@ -1,0 +1,92 @@
+import { createContext, use, useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { describeFailure } from '../i18n/describe';
+import { radius, space } from '../theme/tokens';
+import { themedStyles } from '../theme/useColours';
+import { Button } from './Button';
+import { Text } from './Text';
+
+const ABOVE_TAB_BAR = 72;
+const UNDER_APP_BAR = 68;
+
+const ShowingContext = createContext(false);
+
+/** For what has to move out of a notice's way. */
+export const useIsNoticeShowing = () => use(ShowingContext);
+
+function show(text, options) {
+  Toast.show({ type: 'notice', text1: text, ...options });
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+export const showNotice = (text, action) => show(text, { position: 'bottom', props: { action } });
+
+/** At the top, clear of the keyboard and of any sheet. */
+export const showFailure = (error, fallback) =>
+  show(describeFailure(error, fallback), { position: 'top', visibilityTime: 8000 });
+
+export const hideNotice = () => Toast.hide();
+
+function Notice({ text1, isVisible, props: { action } }) {
+  const styles = useStyles();
+
+  function act() {
+    hideNotice();
+    action.onPress();
+  }
+
+  return (
+    <View role="status" style={styles.frame}>
+      {isVisible && (
+        <View style={styles.notice}>
+          <Text tone="onNotice" numberOfLines={action ? 2 : undefined} style={styles.text}>
+            {text1}
+          </Text>
+          {action && <Button kind="plain" tone="accent" label={action.label} onPress={act} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const TYPES = { notice: (params) => <Notice {...params} /> };
+
+export function Notices({ children }) {
+  const insets = useSafeAreaInsets();
+  const [isShowing, setShowing] = useState(false);
+  return (
+    <ShowingContext value={isShowing}>
+      {children}
+      <Toast
+        config={TYPES}
+        type="notice"
+        swipeable={false}
+        visibilityTime={5000}
+        topOffset={insets.top + UNDER_APP_BAR}
+        bottomOffset={insets.bottom + ABOVE_TAB_BAR}
+        onShow={({ position }) => setShowing(position === 'bottom')}
+        onHide={() => setShowing(false)}
+      />
+    </ShowingContext>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  frame: {
+    alignSelf: 'stretch',
+    minHeight: 48,
+    paddingHorizontal: space.m,
+    pointerEvents: 'box-none',
+  },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 48,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.m,
+    backgroundColor: colours.notice,
+  },
+  text: { flex: 1, paddingHorizontal: space.m, paddingVertical: 6, fontSize: 14, lineHeight: 20 },
+}));

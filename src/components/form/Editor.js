@@ -1,0 +1,58 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { t } from '../../i18n';
+import { Button } from '../Button';
+import { hideNotice } from '../Notices';
+import { Screen } from '../Screen';
+import { ConfirmSheet } from '../sheets/ConfirmSheet';
+import { useOpenSheet } from '../sheets/SheetHost';
+import { Questions } from './Question';
+import { useSubmit } from './useEditorForm';
+
+/** A form's screen. `onSave(values)` resolves to whether it worked; until then the form stays. */
+export function Editor({ title, form, onSave, onSaved, isWaiting, footer, children }) {
+  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
+  const { submit, isSubmitted } = useSubmit(form, onSave, onSaved ?? navigation.goBack);
+
+  useEffect(() => {
+    hideNotice();
+  }, []);
+
+  usePreventRemove(form.formState.isDirty, ({ data }) => {
+    const leave = () => navigation.dispatch(data.action);
+    if (isSubmitted.current) return leave();
+    openSheet(
+      <ConfirmSheet
+        title={t('discard.title')}
+        body={t('discard.body')}
+        confirm={t('discard.confirm')}
+        cancel={t('discard.cancel')}
+        onConfirm={leave}
+      />,
+    );
+  });
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        onSurface
+        exit="close"
+        title={title}
+        buttons={
+          <Button
+            kind="plain"
+            tone="onBar"
+            label={t('common.save')}
+            disabled={isWaiting}
+            onPress={submit}
+          />
+        }
+      >
+        <Questions>{typeof children === 'function' ? children(submit) : children}</Questions>
+        {footer}
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../theme/tokens';
+import { Text } from '../Text';
+
+export function FieldMessage({ problem, hint }) {
+  if (!problem && !hint) return null;
+  return (
+    <Text
+      role={problem ? 'alert' : undefined}
+      aria-live="polite"
+      variant="detail"
+      tone={problem ? 'caution' : 'quiet'}
+      style={styles.message}
+    >
+      {problem || hint}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { paddingTop: space.xs, paddingHorizontal: space.xs },
+});

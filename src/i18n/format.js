@@ -1,0 +1,63 @@
+import { getLocales } from 'expo-localization';
+import { MAX_DECIMALS } from '../../core/amounts';
+import { addDays, daysBetween } from '../../core/days';
+import { t } from '.';
+
+const A_SUNDAY = '2023-01-01';
+const { languageTag } = getLocales()[0];
+
+const numbers = new Intl.NumberFormat(languageTag, { maximumFractionDigits: MAX_DECIMALS });
+
+export const decimalMark = numbers.format(0.5).includes(',') ? ',' : '.';
+
+export const formatNumber = (value) => numbers.format(value + 0).replace('-', '−');
+
+// A unit is the user's own word, so it can't be made singular. It is left out, to avoid "1 books".
+const looksPlural = (unit) => /\S{3}s$/i.test(unit);
+
+export function formatAmount(value, unit) {
+  const showsUnit = unit && !(Math.abs(value) === 1 && looksPlural(unit));
+  return showsUnit ? `${formatNumber(value)}\u00a0${unit}` : formatNumber(value);
+}
+
+export const formatChange = (value, unit) => `${value > 0 ? '+' : ''}${formatAmount(value, unit)}`;
+
+export const formatPercent = (percent) => `${formatNumber(percent)}\u00a0%`;
+
+// Days and times have no zone, so they are read and written as UTC.
+function dateFormat(options) {
+  let format;
+  return (iso) => {
+    format ??= new Intl.DateTimeFormat(languageTag, { timeZone: 'UTC', ...options });
+    return format.format(new Date(iso));
+  };
+}
+
+export const formatLongDay = dateFormat({ day: 'numeric', month: 'long', year: 'numeric' });
+export const formatNamedDay = dateFormat({ weekday: 'long', day: 'numeric', month: 'long' });
+export const formatMonth = dateFormat({ month: 'short', year: 'numeric' });
+const dayAndMonth = dateFormat({ day: 'numeric', month: 'short' });
+const dayMonthAndYear = dateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
+const hourAndMinute = dateFormat({ hour: 'numeric', minute: '2-digit' });
+const weekdayNames = {
+  narrow: dateFormat({ weekday: 'narrow' }),
+  short: dateFormat({ weekday: 'short' }),
+  long: dateFormat({ weekday: 'long' }),
+};
+
+export const formatTime = (time) => hourAndMinute(`${A_SUNDAY}T${time}:00Z`);
+
+export const formatWeekday = (weekday, width) => weekdayNames[width](addDays(A_SUNDAY, weekday));
+
+export const formatDay = (day, today) =>
+  day.slice(0, 4) === today.slice(0, 4) ? dayAndMonth(day) : dayMonthAndYear(day);
+
+/** "Yesterday", "Today" or "Tomorrow"; null for any other day. */
+export function nameOfNearDay(day, today) {
+  const key = ['yesterday', 'today', 'tomorrow'][daysBetween(today, day) + 1];
+  return key ? t(`days.${key}`) : null;
+}
+
+export const formatNearDay = (day, today) => nameOfNearDay(day, today) ?? formatDay(day, today);
+
+export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');

@@ -1,0 +1,5 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+
+export const FONT_ASSETS = { Inter_400Regular, Inter_600SemiBold, ...MaterialCommunityIcons.font };
