@@ -1,0 +1,68 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { BarButton, Screen } from '../../components/Screen';
+import { MenuSheet } from '../../components/sheets/MenuSheet';
+import { useOpenSheet } from '../../components/sheets/SheetHost';
+import { useOpenEditor } from '../../components/useEdit';
+import { t } from '../../i18n';
+import { formatNamedDay, formatNearDay } from '../../i18n/format';
+import { selectShownDay, selectToday } from '../../redux/selectors/days';
+import { showDay } from '../../redux/thunks/calendar';
+import { AddButton } from './AddButton';
+import { AgendaList } from './AgendaList';
+import { WeekStrip } from './WeekStrip';
+
+export function TodayScreen({ navigation }) {
+  const dispatch = useDispatch();
+  const openSheet = useOpenSheet();
+  const openEditor = useOpenEditor();
+  const today = useSelector(selectToday);
+  const day = useSelector(selectShownDay);
+  const title = formatNearDay(day, today);
+
+  const menu = [
+    day <= today && {
+      icon: 'playlist-check',
+      label: t('today.logSomething'),
+      onPress: () => openEditor('LogSomething'),
+    },
+    { icon: 'beach', label: t('today.takeBreak'), onPress: () => openEditor('Break') },
+    { icon: 'swap-vertical', label: t('today.arrange'), onPress: () => openEditor('Arrange') },
+  ];
+  const buttons = (
+    <>
+      {day !== today && (
+        <Button
+          kind="plain"
+          tone="accent"
+          label={t('days.today')}
+          aria-label={t('today.backToToday')}
+          onPress={() => dispatch(showDay(today))}
+        />
+      )}
+      <BarButton
+        icon="cog"
+        label={t('today.settings')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+      <BarButton
+        icon="dots-vertical"
+        label={t('common.more')}
+        onPress={() => openSheet(<MenuSheet title={title} items={menu} />)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      isTab
+      title={title}
+      subtitle={formatNamedDay(day)}
+      buttons={buttons}
+      underBar={<WeekStrip day={day} today={today} />}
+    >
+      <AgendaList key={day} day={day} today={today} />
+      {day >= today && <AddButton onPress={() => openEditor('ActionEditor', { day })} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useDispatch } from 'react-redux';
+import { addDays, daysOfWeek, weekOf } from '../../../core/days';
+import { BarButton } from '../../components/Screen';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { t } from '../../i18n';
+import { formatNamedDay, formatNumber, formatWeekday } from '../../i18n/format';
+import { showDay } from '../../redux/thunks/calendar';
+import { radius, space } from '../../theme/tokens';
+import { themedStyles } from '../../theme/useColours';
+
+const SWIPE_DISTANCE = 30;
+
+function DayButton({ day, weekday, isShown, isToday, onPress }) {
+  const styles = useStyles();
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={isShown}
+      aria-label={formatNamedDay(day)}
+      onPress={onPress}
+      style={[styles.day, isToday && styles.today, isShown && styles.shown]}
+    >
+      <Text variant="detail" tone={isShown ? 'bar' : 'quietOnBar'} maxFontSizeMultiplier={1.3}>
+        {formatWeekday(weekday, 'narrow')}
+      </Text>
+      <Text variant="heading" tone={isShown ? 'bar' : 'onBar'} maxFontSizeMultiplier={1.3}>
+        {formatNumber(Number(day.slice(8)))}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function WeekStrip({ day: shownDay, today }) {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const turnWeek = (step) => dispatch(showDay(addDays(shownDay, 7 * step)));
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+    .onEnd(({ translationX, velocityX }) => turnWeek(-Math.sign(translationX || velocityX)));
+
+  return (
+    <View style={styles.strip}>
+      <BarButton
+        icon="chevron-left"
+        label={t('today.previousWeek')}
+        onPress={() => turnWeek(-1)}
+        style={styles.turn}
+      />
+      <GestureDetector gesture={swipe}>
+        <View role="radiogroup" collapsable={false} style={styles.days}>
+          {daysOfWeek(weekOf(shownDay)).map((day, index) => (
+            <DayButton
+              key={index}
+              day={day}
+              weekday={index + 1}
+              isShown={day === shownDay}
+              isToday={day === today}
+              onPress={() => dispatch(showDay(day))}
+            />
+          ))}
+        </View>
+      </GestureDetector>
+      <BarButton
+        icon="chevron-right"
+        label={t('today.nextWeek')}
+        onPress={() => turnWeek(1)}
+        style={styles.turn}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  strip: { flexDirection: 'row', paddingBottom: space.s },
+  turn: { width: 36 },
+  days: { flex: 1, flexDirection: 'row' },
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: space.xs,
+    borderRadius: radius.m,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  today: { borderColor: colours.quietOnBar },
+  shown: { borderColor: colours.onBar, backgroundColor: colours.onBar },
+}));
