@@ -1,0 +1,3 @@
+const { metroConfigFor } = require('../../config/metro');
+
+module.exports = metroConfigFor(__dirname);

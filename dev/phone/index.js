@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import { App } from '../../App';
+import { createPhoneServices } from '../../src/services/phone';
+import { createFakeBilling } from '../standIns/billing';
+import { signInAs } from '../standIns/google';
+import { createFakePush } from '../standIns/push';
+
+const phone = createPhoneServices(process.env.EXPO_PUBLIC_API_URL);
+
+const services = {
+  ...phone,
+  google: signInAs('demo'),
+  billing: createFakeBilling(phone.storage),
+  push: createFakePush(),
+};
+
+registerRootComponent(() => <App services={services} />);
