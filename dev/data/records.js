@@ -1,5 +1,6 @@
 import { v4 } from 'uuid';
 import { complete } from '../../core/completions.js';
+import { photoPathFor } from '../../core/photos.js';
 import { VISION_COLOURS } from '../../core/visions.js';
 
 // Whole, valid records from just the fields that matter, for sample data, tests and benchmarks.
@@ -75,3 +76,5 @@ export function aGoal(milestoneFields, habitFields) {
   const habit = aHabit(milestone, habitFields);
   return { vision, milestone, habit, records: [vision, milestone, habit] };
 }
+
+export const aPhoto = (vision, photoId) => stamped({ type: 'photo', visionId: vision.id, position: 0, storagePath: photoPathFor(photoId) });
