@@ -9,16 +9,21 @@ const RETRIES = { retryLimit: 15, retryDelay: 30, retryBackoff: true, retentionD
 export async function startJobs({ config, db, stores, logger }) {
   const boss = new PgBoss({ connectionString: config.databaseUrl, max: 2 });
   boss.on('error', (err) => logger.warn({ err }, 'job queue failed'));
-  await boss.start();
 
-  await boss.createQueue('tell-store');
+  // Instances that start together take turns, since creating the queues at once can deadlock.
+  await db.transaction(async (sql) => {
+    await sql.query("SELECT pg_advisory_xact_lock(hashtext('startJobs'))");
+    await boss.start();
+    await boss.createQueue('tell-store');
+    await boss.createQueue('tidy');
+  });
+
   await boss.work('tell-store', async ([{ id, data }]) => {
     await stores.get(data.store)[data.request](data.subscriptionId);
     // A finished job would be archived, and with it the last trace of a deleted account.
     await boss.deleteJob('tell-store', id);
   });
 
-  await boss.createQueue('tidy');
   await boss.work('tidy', async () => {
     await sweepPhotos(db);
     await endIdleSessions(db);
