@@ -1,4 +1,4 @@
-import { isLiving, problemWith, tombstoneOf } from './records.js';
+import { isFinal, isLiving, problemWith, tombstoneOf } from './records.js';
 
 // A user's edit is a list of changes. Rules describe them; the device's write path applies them.
 
@@ -39,8 +39,9 @@ function changed({ kind, record, fields }, stored, now) {
   const updatedAt = Math.max(now, (stored?.updatedAt ?? 0) + 1);
   if (kind === 'remove') return tombstoneOf(record, updatedAt);
   if (kind === 'put') return { createdAt: now, ...record, updatedAt };
-  if (!isLiving(stored)) throw new EditRefused('gone');
-  return { ...stored, ...fields, updatedAt };
+  if (isFinal(stored)) throw new EditRefused('gone');
+  // Saving what another device has just deleted states it again, as it would have offline.
+  return { ...(isLiving(stored) ? stored : record), ...fields, updatedAt };
 }
 
 /** The record to store, given the copy stored now, if any. */

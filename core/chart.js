@@ -1,6 +1,7 @@
 import { fromThousandths } from './amounts.js';
 import { addDays, daysBetween, latest } from './days.js';
 import { firstDayOf } from './milestones.js';
+import { openingStanding } from './progress.js';
 
 const MAX_SAMPLES = 60;
 
@@ -14,14 +15,27 @@ export function sampleDays({ first, day: last }) {
   );
 }
 
+/** The line stays level until an amount moves it. Only between readings does it slope. */
+function pointsThrough(samples, first) {
+  const sampleGap =
+    samples.length > 0 &&
+    Math.ceil((daysBetween(samples[0].day, samples.at(-1).day) + 1) / MAX_SAMPLES);
+  return samples
+    .flatMap((sample, index) => {
+      const before = samples[index - 1] ?? first;
+      const levelUntil = addDays(sample.day, -sampleGap);
+      const staysLevel =
+        levelUntil > before.day && sample.lastReading === (before.lastReading ?? null);
+      return staysLevel ? [{ ...before, day: levelUntil }, sample] : [sample];
+    })
+    .map(({ day, value }) => ({ day, value: fromThousandths(value) }));
+}
+
 /** The chart's bounds, its line of progress, and the straight guide from start to target. */
 export function chartOf({ milestone, standing, samples, today }) {
   const first = firstDayOf(milestone, standing);
   const start = { day: first, value: milestone.startValue };
-  const line = [
-    start,
-    ...samples.map(({ day, value }) => ({ day, value: fromThousandths(value) })),
-  ];
+  const line = [start, ...pointsThrough(samples, { ...openingStanding(milestone), day: first })];
   // An achieved milestone's story ends with its last entry; any other runs on to today.
   if (!standing.achieved && today > line.at(-1).day) line.push({ ...line.at(-1), day: today });
 

@@ -62,7 +62,7 @@ export const text = (max) =>
 export const requiredText = (max) =>
   text(max)
     .required()
-    .test(rule('blank', 'must not be blank', (value) => value.trim() !== ''));
+    .test(rule('blank', 'must not be blank', (value) => /[^\s\u200b-\u200f\u2060]/.test(value)));
 
 export const photoPath = () =>
   string().test(rule('photoPath', 'must be photos/<uuid>', (value) => isId(photoIdIn(value))));

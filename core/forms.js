@@ -103,9 +103,5 @@ export const momentForm = object({
 });
 
 export const deletionForm = object({
-  confirmation: string().test(
-    'notConfirmed',
-    'notConfirmed',
-    (word) => word.trim().toUpperCase() === 'DELETE',
-  ),
+  confirmation: string().test('notConfirmed', 'notConfirmed', (word) => word.trim() === 'DELETE'),
 });

@@ -1,13 +1,9 @@
-import { isLiving, PARENT_TYPE, parentIdOf, problemWith, tombstoneOf } from './records.js';
+import { isFinal, isLiving, PARENT_TYPE, parentIdOf, problemWith, tombstoneOf } from './records.js';
 
 export const MAX_PUSH_RECORDS = 1000;
 export const MAX_PUSH_BYTES = 5 * 1024 * 1024;
 
-// If these could come back, a late rename would return them without their contents.
-const DELETED_FOR_GOOD = ['vision', 'milestone'];
 const CAN_MOVE = ['action', 'completion'];
-
-const isFinal = (record) => !isLiving(record) && DELETED_FOR_GOOD.includes(record.type);
 
 /** Whether a device's copy of a record wins over the server's. Both sides ask this one question. */
 export function deviceCopyWins(deviceCopy, serverCopy) {
@@ -22,6 +18,8 @@ function conflictWith(record, stored, parent) {
   const parentType = PARENT_TYPE[record.type];
   if (parent && parent.type !== parentType)
     return `${parentType}Id names a record of type ${parent.type}`;
+  if (record.kind && stored?.kind && record.kind !== stored.kind)
+    return "an action's kind can't change";
   const moves = isLiving(record) && isLiving(stored) && parentIdOf(record) !== parentIdOf(stored);
   return moves && !CAN_MOVE.includes(record.type)
     ? `a ${record.type} can't move to another ${parentType}`

@@ -1,9 +1,9 @@
-import { isAmount, sumOf } from './amounts.js';
+import { isAmount, sumOf, toThousandths } from './amounts.js';
 import { isBenched } from './bench.js';
 import { patch, remove } from './changes.js';
 import { addDays, DAY_MS, dayOfNumber, daysBetween, earliest, LAST_DAY } from './days.js';
 import { byAge } from './order.js';
-import { toward } from './progress.js';
+import { shortfall, toward } from './progress.js';
 import { compareText } from './text.js';
 
 const SHORTEST_NEXT_DAYS = 7;
@@ -25,11 +25,10 @@ export function sortMilestones(milestones, standings) {
   );
 }
 
-/** A draft of the milestone to follow this one: as far again, in as long again. */
+/** A draft of the milestone to follow this one. Past a target reached by readings, the next is the user's to say. */
 export function nextMilestoneAfter(milestone, standing, today) {
   const { visionId, unit, progressMode } = milestone;
   const startValue = standing.lastReading ?? milestone.startValue;
-  const stillAhead = !standing.achieved && startValue !== milestone.targetValue;
   const days = Math.max(
     SHORTEST_NEXT_DAYS,
     daysBetween(firstDayOf(milestone, standing), milestone.deadline),
@@ -39,7 +38,8 @@ export function nextMilestoneAfter(milestone, standing, today) {
     unit,
     progressMode,
     startValue,
-    targetValue: stillAhead ? milestone.targetValue : sumOf([startValue, spanOf(milestone)]),
+    targetValue:
+      shortfall(milestone, toThousandths(startValue)) > 0n ? milestone.targetValue : null,
     deadline: earliest(addDays(today, days), LAST_DAY),
   };
 }

@@ -5,20 +5,22 @@ export const byAge = (a, b) => a.createdAt - b.createdAt || compareText(a.id, b.
 
 export const bySortOrder = (a, b) => a.sortOrder - b.sortOrder || byAge(a, b);
 
-export const nextSortOrder = (items) =>
-  items.reduce((next, item) => Math.max(next, item.sortOrder + 1), 0);
+// Room between neighbours, so that a move changes one record and can't undo an edit to another.
+const SPACING = 1024;
 
-/** Swaps an item with its neighbour in a sorted list: `step` is -1 for up and 1 for down. */
+export const nextSortOrder = (items) =>
+  items.reduce((next, item) => Math.max(next, item.sortOrder + SPACING), 0);
+
+/** Moves an item past its neighbour in a sorted list: `step` is -1 for up and 1 for down. */
 export function moveInOrder(items, id, step) {
   const from = items.findIndex((item) => item.id === id);
-  if (from < 0 || !items[from + step]) return [];
-  const moved = [...items];
-  [moved[from], moved[from + step]] = [items[from + step], items[from]];
+  const [item, passed, beyond] = [0, 1, 2].map((steps) => items[from + steps * step]);
+  if (!item || !passed) return [];
 
-  // The places keep their numbers, so two records change, unless two devices gave out the same one.
-  let sortOrder = -Infinity;
-  return moved.flatMap((item, place) => {
-    sortOrder = Math.max(items[place].sortOrder, sortOrder + 1);
-    return item.sortOrder === sortOrder ? [] : [patch(item, { sortOrder })];
-  });
+  const room = beyond ? Math.trunc((beyond.sortOrder - passed.sortOrder) / 2) : step * SPACING;
+  if (room !== 0) return [patch(item, { sortOrder: passed.sortOrder + room })];
+
+  const moved = [...items];
+  [moved[from], moved[from + step]] = [passed, item];
+  return moved.map((each, place) => patch(each, { sortOrder: place * SPACING }));
 }

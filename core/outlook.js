@@ -13,13 +13,14 @@ function periodFor(daysLeft) {
   return daysLeft < 90 ? 'week' : 'month';
 }
 
-/** What it takes from here, as `{amount, period}`; null once achieved or past the deadline. */
+/** What it takes from here, as `{amount, period, daysForOne}`; null once achieved or past the deadline. */
 export function paceNeeded(milestone, standing, today) {
   const remaining = fromThousandths(shortfall(milestone, standing.value));
   const daysLeft = daysBetween(today, milestone.deadline);
   if (remaining <= 0 || daysLeft < 0) return null;
   const period = periodFor(daysLeft);
-  return { amount: roughly((remaining / (daysLeft + 1)) * DAYS_IN[period]), period };
+  const perDay = remaining / (daysLeft + 1);
+  return { amount: roughly(perDay * DAYS_IN[period]), period, daysForOne: Math.floor(1 / perDay) };
 }
 
 function timesToCome(action, marks, today, last) {

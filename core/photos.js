@@ -1,5 +1,5 @@
 export const MAX_PHOTO_BYTES = 2 * 1024 * 1024;
-export const MAX_PHOTO_HEIGHT = 1600;
+export const PHOTO_HEIGHT = 1600;
 export const PHOTO_ASPECT = 4 / 5;
 
 const FOLDER = 'photos/';

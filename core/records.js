@@ -161,6 +161,10 @@ export function parentIdOf(record) {
 
 export const isLiving = (record) => record != null && record.deletedAt == null;
 
+/** If these could come back, a late rename would return them without their contents. */
+export const isFinal = (record) =>
+  !isLiving(record) && ['vision', 'milestone'].includes(record.type);
+
 export const tombstoneOf = ({ type, id }, updatedAt, deletedAt = updatedAt) => ({
   type,
   id,

@@ -77,4 +77,5 @@ export function aGoal(milestoneFields, habitFields) {
   return { vision, milestone, habit, records: [vision, milestone, habit] };
 }
 
-export const aPhoto = (vision, photoId) => stamped({ type: 'photo', visionId: vision.id, position: 0, storagePath: photoPathFor(photoId) });
+export const aPhoto = (vision, photoId) =>
+  stamped({ type: 'photo', visionId: vision.id, position: 0, storagePath: photoPathFor(photoId) });

@@ -28,7 +28,11 @@ export function createMemoryAccount({ now = Date.now, pageSize = 1000 } = {}) {
     async push(changes) {
       if (changes.length > MAX_PUSH_RECORDS) throw refusal(413, 'too_large');
       const find = (ids) => ids.map((id) => latest.get(id)).filter(Boolean);
-      const { accepted, refused } = await mergePush(overTheWire(changes), { find, room: Infinity, now: now() });
+      const { accepted, refused } = await mergePush(overTheWire(changes), {
+        find,
+        room: Infinity,
+        now: now(),
+      });
       accepted.forEach(store);
       accepted.filter((record) => !isLiving(record)).forEach(buryChildrenOf);
       return { refused, serverTime: now() };
@@ -40,7 +44,12 @@ export function createMemoryAccount({ now = Date.now, pageSize = 1000 } = {}) {
       const unseen = log.slice(from).filter(({ record }) => latest.get(record.id) === record);
       const page = unseen.slice(0, pageSize);
       const changes = overTheWire(page.map(({ record }) => record));
-      return { changes, cursor: page.at(-1)?.token ?? since, more: unseen.length > pageSize, serverTime: now() };
+      return {
+        changes,
+        cursor: page.at(-1)?.token ?? since,
+        more: unseen.length > pageSize,
+        serverTime: now(),
+      };
     },
 
     records: () => [...latest.values()],
@@ -62,7 +71,12 @@ export function createMemoryServer(options) {
   function accountOf(name) {
     if (!accounts.has(name)) {
       const user = { id: v4(), displayName: name };
-      accounts.set(name, { ...createMemoryAccount(options), user, entitlement: { status: 'active' }, photos: new Set() });
+      accounts.set(name, {
+        ...createMemoryAccount(options),
+        user,
+        entitlement: { status: 'active' },
+        photos: new Set(),
+      });
     }
     return accounts.get(name);
   }

@@ -4,7 +4,9 @@ import { DEV_ENVIRONMENT } from '../server/startDevServer.js';
 
 /** Runs a server entry as a process of its own, on a free port. Rejects with its output if it won't start. */
 export async function spawnServer(args, env) {
-  const child = spawn(process.execPath, args, { env: { ...process.env, ...DEV_ENVIRONMENT, PORT: '0', ...env } });
+  const child = spawn(process.execPath, args, {
+    env: { ...process.env, ...DEV_ENVIRONMENT, PORT: '0', ...env },
+  });
   const exited = once(child, 'close');
   let output = '';
   const port = await new Promise((resolve, reject) => {

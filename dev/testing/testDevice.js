@@ -41,7 +41,9 @@ function clientOf(server, device) {
     return {
       pull: route('pull', account.pull),
       push: route('push', (changes) =>
-        mayEdit(account.entitlement, Date.now()) ? account.push(changes) : Promise.reject(server.refusal(403, 'entitlement_required')),
+        mayEdit(account.entitlement, Date.now())
+          ? account.push(changes)
+          : Promise.reject(server.refusal(403, 'entitlement_required')),
       ),
       uploadPhoto: route('upload', async (id) => account.photos.add(id)),
       fetchEntitlement: route('entitlement', async () => ({ ...account.entitlement })),
@@ -119,13 +121,18 @@ async function launch(server, hardware) {
   return Object.assign(device, {
     dispatch,
     select: (selector, ...rest) => selector(getState(), ...rest),
-    query: (name, argument) => dispatch(queries.endpoints[name].initiate(argument, { forceRefetch: true, subscribe: false })).unwrap(),
+    query: (name, argument) =>
+      dispatch(
+        queries.endpoints[name].initiate(argument, { forceRefetch: true, subscribe: false }),
+      ).unwrap(),
     records: () => Array.from(stored('true'), (body) => JSON.parse(body)),
     queueLength: () => stored('queued').length,
     ring: (milestone) => selectMilestoneView(getState(), milestone.id),
     rows() {
       const { datedTasks, undatedTasks, habits, done } = selectAgenda(getState());
-      return [...datedTasks, ...undatedTasks, ...habits].map((action) => (done.includes(action) ? `${action.title} ✓` : action.title));
+      return [...datedTasks, ...undatedTasks, ...habits].map((action) =>
+        done.includes(action) ? `${action.title} ✓` : action.title,
+      );
     },
     tick: (action, options) => dispatch(toggleAction(action.id, options)),
     sync: () => dispatch(syncNow()).then(settle),

@@ -10,7 +10,11 @@ export const BUILT_SITE = fileURLToPath(new URL('../browser/dist', import.meta.u
 /** A dev server on a free port, with a database of its own that `stop` drops. */
 export async function startTestServer({ env, ...options } = {}) {
   const database = await createThrowawayDatabase();
-  const startOn = (PORT) => startDevServer({ ...options, env: { DATABASE_URL: database.url, PORT, LOG_LEVEL: 'silent', ...env } });
+  const startOn = (PORT) =>
+    startDevServer({
+      ...options,
+      env: { DATABASE_URL: database.url, PORT, LOG_LEVEL: 'silent', ...env },
+    });
   let server = await startOn(0);
   const db = connect(database.url, createLogger('silent'));
   return {
@@ -18,9 +22,9 @@ export async function startTestServer({ env, ...options } = {}) {
     databaseUrl: database.url,
     db,
     async restart() {
- await server.stop();
- server = await startOn(server.port);
-},
+      await server.stop();
+      server = await startOn(server.port);
+    },
     async stop() {
       await Promise.all([server.stop(), db.close()]);
       await database.drop();

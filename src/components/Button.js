@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-const TONES = { filled: 'onPrimary', tinted: 'primary', plain: 'primary' };
+const TONES = { filled: 'onPrimary', final: 'surface', tinted: 'primary', plain: 'primary' };
 
 /** Unlike Paper's button, it wraps its label, so large text is never cut off. */
 export function Button({
@@ -30,7 +30,7 @@ export function Button({
       {busy && <ActivityIndicator aria-hidden size={18} color={colours[tone]} />}
       {icon && !busy && <Icon name={icon} size={20} tone={tone} />}
       <Text
-        variant={kind === 'filled' ? 'heading' : 'label'}
+        variant={['filled', 'final'].includes(kind) ? 'heading' : 'label'}
         tone={tone}
         centred
         style={styles.label}
@@ -52,6 +52,8 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: radius.m,
   },
   filled: { minHeight: 50, paddingHorizontal: space.xl, backgroundColor: colours.primary },
+  // For what can't be undone.
+  final: { minHeight: 50, paddingHorizontal: space.xl, backgroundColor: colours.caution },
   tinted: { paddingHorizontal: space.l, backgroundColor: colours.tint },
   plain: { paddingHorizontal: space.m },
   disabled: { opacity: 0.5 },

@@ -30,8 +30,11 @@ export const Group = ({ children }) => <G>{children}</G>;
 export function ChartFrame({ label, domain, xTicks, yTicks, children }) {
   const colours = useColours();
   const width = useSafeAreaFrame().width - CARD_MARGINS;
-  const left = space.s + DIGIT_WIDTH * Math.max(...yTicks.map((tick) => tick.label.length));
-  const padding = { top: space.s, right: 6, bottom: space.xl, left };
+  const labelWidth = DIGIT_WIDTH * Math.max(...yTicks.map((tick) => tick.label.length));
+  // Long figures go above their rules, where they take no width from the plot.
+  const isBeside = labelWidth < width / 4;
+  const left = isBeside ? space.s + labelWidth : 0;
+  const padding = { top: space.l, right: 6, bottom: space.xl, left };
 
   const share = (value, [from, to]) => (value - from) / (to - from);
   const x = (value) => left + share(value, domain.x) * (width - left - padding.right);
@@ -59,7 +62,12 @@ export function ChartFrame({ label, domain, xTicks, yTicks, children }) {
               y2={y(tick.value)}
               stroke={colours.hairline}
             />
-            <Text {...lettering} x={left - 6} y={y(tick.value) + 4} textAnchor="end">
+            <Text
+              {...lettering}
+              x={isBeside ? left - 6 : 0}
+              y={y(tick.value) + (isBeside ? 4 : -4)}
+              textAnchor={isBeside ? 'end' : 'start'}
+            >
               {tick.label}
             </Text>
           </G>

@@ -29,7 +29,7 @@ export const showFailure = (error, fallback) =>
 
 export const hideNotice = () => Toast.hide();
 
-function Notice({ text1, isVisible, props: { action } }) {
+function Notice({ text, action, isVisible }) {
   const styles = useStyles();
 
   function act() {
@@ -42,7 +42,7 @@ function Notice({ text1, isVisible, props: { action } }) {
       {isVisible && (
         <View style={styles.notice}>
           <Text tone="onNotice" numberOfLines={action ? 2 : undefined} style={styles.text}>
-            {text1}
+            {text}
           </Text>
           {action && <Button kind="plain" tone="accent" label={action.label} onPress={act} />}
         </View>
@@ -51,16 +51,22 @@ function Notice({ text1, isVisible, props: { action } }) {
   );
 }
 
-const TYPES = { notice: (params) => <Notice {...params} /> };
-
-export function Notices({ children }) {
+/** While a sheet has taken the foot of the screen, no notice covers it. */
+export function Notices({ isFootTaken, children }) {
   const insets = useSafeAreaInsets();
   const [isShowing, setShowing] = useState(false);
+  const notice = ({ isVisible, position, text1, props }) => (
+    <Notice
+      text={text1}
+      action={props.action}
+      isVisible={isVisible && !(isFootTaken && position === 'bottom')}
+    />
+  );
   return (
     <ShowingContext value={isShowing}>
       {children}
       <Toast
-        config={TYPES}
+        config={{ notice }}
         type="notice"
         swipeable={false}
         visibilityTime={5000}

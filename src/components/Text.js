@@ -21,6 +21,6 @@ const useTones = themedStyles((colours) =>
 
 const styles = StyleSheet.create({
   // Stated, so that a right-to-left title lines up with its neighbours.
-  start: { textAlign: 'left' },
-  centred: { textAlign: 'center' },
+  start: { textAlign: 'left', minWidth: 0 },
+  centred: { textAlign: 'center', minWidth: 0 },
 });

@@ -40,6 +40,7 @@ export function useItemCommands(item) {
       ifEditable(() =>
         openSheet(
           <ConfirmSheet
+            kind="final"
             title={t('common.deleteTitle', { title })}
             body={body}
             confirm={t('common.delete')}

@@ -8,6 +8,7 @@ import {
   formatNearDay,
   formatNumber,
   formatWeekday,
+  isCounted,
 } from './format';
 import { t } from '.';
 
@@ -66,8 +67,12 @@ export function describeTiming({ milestone, standing, achieved, benched }, today
     : t('milestone.daysLeft', { count, days: formatNumber(count) });
 }
 
-export const describePace = ({ amount, period }, unit) =>
-  t(`outlook.per.${period}`, { amount: formatAmount(amount, unit) });
+export function describePace({ amount, period, daysForOne }, unit) {
+  // Nobody reads 0.37 books a week.
+  return amount < 1 && isCounted(unit)
+    ? t('outlook.every', { count: daysForOne, amount: formatAmount(1, unit) })
+    : t(`outlook.per.${period}`, { amount: formatAmount(amount, unit) });
+}
 
 /** Refused edits and failed requests carry a `reason`. Anything else gets the `fallback` one. */
 export const describeFailure = (error, fallback = 'unexpected') =>

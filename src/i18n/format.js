@@ -1,7 +1,8 @@
 import { getLocales } from 'expo-localization';
+import pluralize from 'pluralize';
 import { MAX_DECIMALS } from '../../core/amounts';
 import { addDays, daysBetween } from '../../core/days';
-import { t } from '.';
+import { language, t } from '.';
 
 const A_SUNDAY = '2023-01-01';
 const { languageTag } = getLocales()[0];
@@ -12,12 +13,15 @@ export const decimalMark = numbers.format(0.5).includes(',') ? ',' : '.';
 
 export const formatNumber = (value) => numbers.format(value + 0).replace('-', '−');
 
-// A unit is the user's own word, so it can't be made singular. It is left out, to avoid "1 books".
-const looksPlural = (unit) => /\S{3}s$/i.test(unit);
+/** Whether a unit is a plural word, such as "books", and not a symbol. */
+export const isCounted = (unit) => /\S{3}s$/i.test(unit);
+
+// A unit is the user's own word. Only English ones can be made singular; others are left out at 1.
+const singularOf = (unit) => (language === 'en' ? pluralize.singular(unit) : null);
 
 export function formatAmount(value, unit) {
-  const showsUnit = unit && !(Math.abs(value) === 1 && looksPlural(unit));
-  return showsUnit ? `${formatNumber(value)}\u00a0${unit}` : formatNumber(value);
+  const word = Math.abs(value) === 1 && isCounted(unit) ? singularOf(unit) : unit;
+  return word ? `${formatNumber(value)}\u00a0${word}` : formatNumber(value);
 }
 
 export const formatChange = (value, unit) => `${value > 0 ? '+' : ''}${formatAmount(value, unit)}`;
@@ -50,7 +54,10 @@ export const formatTime = (time) => hourAndMinute(`${A_SUNDAY}T${time}:00Z`);
 export const formatWeekday = (weekday, width) => weekdayNames[width](addDays(A_SUNDAY, weekday));
 
 export const formatDay = (day, today) =>
-  day.slice(0, 4) === today.slice(0, 4) ? dayAndMonth(day) : dayMonthAndYear(day);
+  (day.slice(0, 4) === today.slice(0, 4) ? dayAndMonth : dayMonthAndYear)(day).replaceAll(
+    ' ',
+    '\u00a0',
+  );
 
 /** "Yesterday", "Today" or "Tomorrow"; null for any other day. */
 export function nameOfNearDay(day, today) {
@@ -61,3 +68,16 @@ export function nameOfNearDay(day, today) {
 export const formatNearDay = (day, today) => nameOfNearDay(day, today) ?? formatDay(day, today);
 
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
+
+const BRIEF_LENGTH = 30;
+
+/** A title cut short, where the figure that follows it matters more. */
+export function briefly(title) {
+  const characters = [...title];
+  return characters.length > BRIEF_LENGTH
+    ? `${characters
+        .slice(0, BRIEF_LENGTH - 1)
+        .join('')
+        .trimEnd()}…`
+    : title;
+}

@@ -2,7 +2,6 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
-import { Notices } from '../components/Notices';
 import { SheetHost } from '../components/sheets/SheetHost';
 import { selectStage } from '../redux/selectors/stage';
 import { useServices } from '../services/context';
@@ -24,12 +23,10 @@ export function Navigation({ theme }) {
   // Keyed, so that no screen, sheet or notice outlives its stage.
   return (
     <NavigationContainer key={stage} theme={theme} documentTitle={{ enabled: false }}>
-      <Notices>
-        <SheetHost>
-          <RootStack stage={stage} />
-          {stage === 'ready' && <Prompts />}
-        </SheetHost>
-      </Notices>
+      <SheetHost>
+        <RootStack stage={stage} />
+        {stage === 'ready' && <Prompts />}
+      </SheetHost>
     </NavigationContainer>
   );
 }

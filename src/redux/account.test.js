@@ -87,7 +87,11 @@ test('a failed deletion leaves the account whole, and one that works leaves noth
   expect(device.rows()).toEqual(['Morning run']);
   device.offline = false;
   await device.dispatch(deleteAccount());
-  expect([device.select(selectStage), device.disk.size, device.photoFiles.size]).toEqual(['signedOut', 0, 0]);
+  expect([device.select(selectStage), device.disk.size, device.photoFiles.size]).toEqual([
+    'signedOut',
+    0,
+    0,
+  ]);
 });
 
 describe('the export', () => {
@@ -99,8 +103,17 @@ describe('the export', () => {
   test('works offline, with unsent edits and what is derived, and without what was deleted', async () => {
     const gone = aGoal();
     const task = aTask(milestone);
-    const kept = [task, aTick(task, milestone, '2027-01-02'), anEntry(milestone, '2027-01-03', { reading: 8 })];
-    const { device } = await startWith([...records, ...kept, ...gone.records, aMoment({ visionId: gone.vision.id })]);
+    const kept = [
+      task,
+      aTick(task, milestone, '2027-01-02'),
+      anEntry(milestone, '2027-01-03', { reading: 8 }),
+    ];
+    const { device } = await startWith([
+      ...records,
+      ...kept,
+      ...gone.records,
+      aMoment({ visionId: gone.vision.id }),
+    ]);
     device.offline = true;
     await device.tick(habit);
     await device.dispatch(deleteWithContents(gone.vision));
@@ -109,8 +122,18 @@ describe('the export', () => {
       version: 1,
       user: { displayName: 'first', timezone: 'UTC', reminderEnabled: true },
       visions: [{ title: 'Feel strong', state: 'active' }],
-      milestones: [{ currentValue: 10, state: 'achieved', achievedAt: expect.stringMatching(/^2027-01-11T12/) }],
-      progressEntries: [{ delta: 1, source: 'action' }, { delta: 7, reading: 8, source: 'manual' }, { delta: 2 }],
+      milestones: [
+        {
+          currentValue: 10,
+          state: 'achieved',
+          achievedAt: expect.stringMatching(/^2027-01-11T12/),
+        },
+      ],
+      progressEntries: [
+        { delta: 1, source: 'action' },
+        { delta: 7, reading: 8, source: 'manual' },
+        { delta: 2 },
+      ],
       actions: [{ state: 'active' }, { state: 'done' }],
       completions: [{ date: '2027-01-02' }, { date: '2027-01-11' }],
       moments: [{ title: 'A good day', visionId: null }],
@@ -120,11 +143,17 @@ describe('the export', () => {
   test('orders a day’s entries together, even across pages', async () => {
     const { account, device } = await startWith(records);
     const days = daysFrom('2024-01-01', '2025-12-31');
-    for (const fields of [{ reading: 5 }, { delta: 1, backdated: true }, { delta: 1, backdated: true }]) {
+    for (const fields of [
+      { reading: 5 },
+      { delta: 1, backdated: true },
+      { delta: 1, backdated: true },
+    ]) {
       await account.push(days.map((day) => anEntry(milestone, day, fields)));
     }
     await device.sync();
     const { progressEntries } = await exportOf(device);
-    expect(progressEntries.map(({ reading }) => reading)).toEqual(days.flatMap(() => [null, null, 5]));
+    expect(progressEntries.map(({ reading }) => reading)).toEqual(
+      days.flatMap(() => [null, null, 5]),
+    );
   });
 });

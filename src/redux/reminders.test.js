@@ -18,13 +18,19 @@ const at = (...times) => times.map(Date.parse);
 test('the nearest 48 are scheduled, with the action’s and the milestone’s titles', async () => {
   const { device } = await startWith(records);
   expect(await scheduledOn(device)).toHaveLength(48);
-  expect(device.reminders.scheduled[0]).toMatchObject({ at: Date.parse('2027-01-11T18:00Z'), title: 'Morning run', body: 'Run 10 km' });
+  expect(device.reminders.scheduled[0]).toMatchObject({
+    at: Date.parse('2027-01-11T18:00Z'),
+    title: 'Morning run',
+    body: 'Run 10 km',
+  });
 });
 
 test('a time that the clocks skip moves forward by the gap', async () => {
   const { device } = await startWith(aGoal({}, { reminderTime: '02:30' }).records);
   await device.returnAt('2027-10-02T12:00+10:00', 'Australia/Sydney');
-  expect((await scheduledOn(device)).slice(0, 2)).toEqual(at('2027-10-03T03:30+11:00', '2027-10-04T02:30+11:00'));
+  expect((await scheduledOn(device)).slice(0, 2)).toEqual(
+    at('2027-10-03T03:30+11:00', '2027-10-04T02:30+11:00'),
+  );
 });
 
 test('reminders follow the user to a new zone', async () => {
@@ -56,7 +62,11 @@ test('a filled week is quiet until Monday', async () => {
 });
 
 test('a dated task reminds once, however far off', async () => {
-  const { device } = await startWith([vision, milestone, aTask(milestone, { dueDate: '2027-12-01', reminderTime: '09:00' })]);
+  const { device } = await startWith([
+    vision,
+    milestone,
+    aTask(milestone, { dueDate: '2027-12-01', reminderTime: '09:00' }),
+  ]);
   expect(await scheduledOn(device)).toEqual(at('2027-12-01T09:00Z'));
 });
 

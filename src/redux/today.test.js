@@ -12,7 +12,12 @@ import { bringBackAction, endBreak, putOffAction, takeBreak } from './thunks/tic
 
 const { vision, milestone, habit, records } = aGoal();
 
-const completionDays = (device) => device.records().filter(({ type, date }) => type === 'completion' && date).map(({ date }) => date).sort();
+const completionDays = (device) =>
+  device
+    .records()
+    .filter(({ type, date }) => type === 'completion' && date)
+    .map(({ date }) => date)
+    .sort();
 
 describe('days and zones', () => {
   test('a tick keeps its day through a flight west', async () => {
@@ -20,7 +25,11 @@ describe('days and zones', () => {
     await device.returnAt('2027-01-12T09:00+09:00', 'Asia/Tokyo');
     await device.tick(habit);
     await device.returnAt('2027-01-11T22:00-10:00', 'Pacific/Honolulu');
-    expect([completionDays(device), device.ring(milestone).percent, device.rows()]).toEqual([['2027-01-12'], 20, ['Morning run']]);
+    expect([completionDays(device), device.ring(milestone).percent, device.rows()]).toEqual([
+      ['2027-01-12'],
+      20,
+      ['Morning run'],
+    ]);
     expect(device.select(selectSettings).timezone).toBe('Pacific/Honolulu');
     await device.returnAt('2027-01-12T08:00-10:00');
     expect(device.rows()).toEqual(['Morning run ✓']);
@@ -31,7 +40,10 @@ describe('days and zones', () => {
     await device.tick(habit);
     jest.setSystemTime(new Date('2027-01-12T08:00Z'));
     await device.tick(habit);
-    expect([completionDays(device), device.ring(milestone).percent]).toEqual([['2027-01-11', '2027-01-12'], 40]);
+    expect([completionDays(device), device.ring(milestone).percent]).toEqual([
+      ['2027-01-11', '2027-01-12'],
+      40,
+    ]);
   });
 
   test('the day turns by itself at the day-start hour', async () => {
@@ -39,7 +51,11 @@ describe('days and zones', () => {
     await device.dispatch(changeSetting('dayStartHour', 3));
     await device.returnAt('2027-02-01T02:59:50Z');
     await device.tick(habit);
-    expect((await device.query('insights', { window: 'month', today: device.select(selectToday) })).bars.at(-1)).toEqual({ day: '2027-01-31', count: 1 });
+    expect(
+      (
+        await device.query('insights', { window: 'month', today: device.select(selectToday) })
+      ).bars.at(-1),
+    ).toEqual({ day: '2027-01-31', count: 1 });
     await jest.advanceTimersByTimeAsync(11_000);
     expect([device.select(selectToday), device.rows()]).toEqual(['2027-02-01', ['Morning run']]);
   });
@@ -48,7 +64,9 @@ describe('days and zones', () => {
 describe('habits', () => {
   test('a filled week is respected across the new year', async () => {
     const weekly = aHabit(milestone, { repeat: timesAWeek(3), startDate: '2026-12-01' });
-    const ticks = ['2026-12-28', '2026-12-31', '2027-01-01'].map((day) => aTick(weekly, milestone, day));
+    const ticks = ['2026-12-28', '2026-12-31', '2027-01-01'].map((day) =>
+      aTick(weekly, milestone, day),
+    );
     const { device } = await startWith([vision, milestone, weekly, ...ticks]);
     const rowsByDay = [];
     for (const day of daysFrom('2027-01-01', '2027-01-04')) {
@@ -60,20 +78,33 @@ describe('habits', () => {
 
   test('a habit is not due before its start or off its weekdays', async () => {
     const later = aHabit(milestone, { startDate: '2027-01-12' });
-    const { device } = await startWith([vision, milestone, later, aHabit(milestone, { repeat: onWeekdays(2) })]);
+    const { device } = await startWith([
+      vision,
+      milestone,
+      later,
+      aHabit(milestone, { repeat: onWeekdays(2) }),
+    ]);
     expect(device.rows()).toEqual([]);
     await device.returnAt('2027-01-12');
     expect(device.rows()).toHaveLength(2);
   });
 
   test('five days away leave one row for each habit', async () => {
-    const { device } = await startWith([vision, milestone, ...Array.from({ length: 6 }, () => aHabit(milestone))]);
+    const { device } = await startWith([
+      vision,
+      milestone,
+      ...Array.from({ length: 6 }, () => aHabit(milestone)),
+    ]);
     await device.returnAt('2027-01-16');
     expect(device.rows()).toHaveLength(6);
   });
 
   test('a rest day can finish, until the week has no days to spare', async () => {
-    const { device } = await startWith([vision, milestone, aHabit(milestone, { repeat: timesAWeek(3) })]);
+    const { device } = await startWith([
+      vision,
+      milestone,
+      aHabit(milestone, { repeat: timesAWeek(3) }),
+    ]);
     await device.returnAt('2027-01-14');
     expect(device.select(selectAgenda).allDone).toBe(true);
     await device.returnAt('2027-01-15');
@@ -92,7 +123,11 @@ describe('habits', () => {
   test('twenty-one taps at once leave one completion', async () => {
     const { device } = await startWith(records);
     await Promise.all(Array.from({ length: 21 }, () => device.tick(habit)));
-    expect([completionDays(device), device.ring(milestone).percent, device.rows()]).toEqual([['2027-01-11'], 20, ['Morning run ✓']]);
+    expect([completionDays(device), device.ring(milestone).percent, device.rows()]).toEqual([
+      ['2027-01-11'],
+      20,
+      ['Morning run ✓'],
+    ]);
   });
 });
 
@@ -115,7 +150,9 @@ describe('other days', () => {
 
   test('a later day can’t be ticked', async () => {
     const { device } = await startWith(records);
-    await expect(device.tick(habit, { day: '2027-01-12' })).rejects.toMatchObject({ reason: 'future' });
+    await expect(device.tick(habit, { day: '2027-01-12' })).rejects.toMatchObject({
+      reason: 'future',
+    });
   });
 });
 
@@ -142,7 +179,10 @@ describe('putting off', () => {
     await device.returnAt('2027-01-13');
     expect([device.rows(), device.select(selectBreak).last]).toEqual([['Buy shoes'], '2027-01-24']);
     await device.dispatch(endBreak());
-    expect([device.rows(), device.select(selectBreak)]).toEqual([['Buy shoes', 'Morning run'], null]);
+    expect([device.rows(), device.select(selectBreak)]).toEqual([
+      ['Buy shoes', 'Morning run'],
+      null,
+    ]);
   });
 });
 

@@ -10,10 +10,11 @@ import { SectionHeading } from '../components/SectionHeading';
 import { useEdit } from '../components/useEdit';
 import { VisionDot } from '../components/VisionDot';
 import { t } from '../i18n';
+import { formatLongDay, joinDetails } from '../i18n/format';
 import { selectArrangement } from '../redux/selectors/days';
 import { moveAction } from '../redux/thunks/actions';
 
-function MovableRow({ action: { id, title, milestoneId }, place, total }) {
+function MovableRow({ action: { id, title, milestoneId, dueDate }, place, total }) {
   const run = useEdit();
   const view = useMilestone(milestoneId);
 
@@ -30,7 +31,7 @@ function MovableRow({ action: { id, title, milestoneId }, place, total }) {
     <Row
       leading={<VisionDot colour={view.vision.colour} />}
       title={title}
-      detail={view.milestone.title}
+      detail={joinDetails(view.milestone.title, dueDate && formatLongDay(dueDate))}
     >
       <IconButton
         icon="arrow-up"

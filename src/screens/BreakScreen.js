@@ -28,6 +28,12 @@ export function BreakScreen() {
   const run = useEdit();
   const today = useSelector(selectToday);
   const form = useEditorForm(breakForm, { first: today, last: addDays(today, 6) });
+  const keepLength = (first) =>
+    form.setValue(
+      'last',
+      addDays(form.getValues('last'), daysBetween(form.getValues('first'), first)),
+    );
+
   return (
     <Editor
       title={t('today.takeBreak')}
@@ -36,7 +42,7 @@ export function BreakScreen() {
       footer={<BreakSentence />}
     >
       <Question title={t('break.question')} hint={t('break.hint')}>
-        <DayField name="first" label={t('break.first')} />
+        <DayField name="first" label={t('break.first')} beforeChange={keepLength} />
         <DayField name="last" label={t('break.last')} />
       </Question>
     </Editor>

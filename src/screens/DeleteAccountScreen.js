@@ -4,6 +4,7 @@ import { willRenew } from '../../core/entitlement';
 import { deletionForm } from '../../core/forms';
 import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
+import { ExportRow } from '../components/ExportRow';
 import { FieldMessage } from '../components/form/FieldMessage';
 import { Question, Questions } from '../components/form/Question';
 import { TextField } from '../components/form/TextField';
@@ -39,6 +40,7 @@ export function DeleteAccountScreen() {
             {renewingStore && renewingStore !== 'apple' && (
               <Text tone="quiet">{t('deleteAccount.cancels')}</Text>
             )}
+            <ExportRow flush />
             <TextField
               name="confirmation"
               label={t('deleteAccount.prompt')}
@@ -48,6 +50,7 @@ export function DeleteAccountScreen() {
             <FieldMessage problem={message} />
           </Question>
           <Button
+            kind="final"
             label={t('deleteAccount.confirm')}
             busy={busy}
             onPress={form.handleSubmit(() => attempt(() => dispatch(deleteAccount())))}

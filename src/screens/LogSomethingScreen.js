@@ -9,7 +9,7 @@ import { useMilestone } from '../components/milestones/useMilestone';
 import { Screen } from '../components/Screen';
 import { t } from '../i18n';
 import { describeEffect } from '../i18n/describe';
-import { formatNamedDay, joinDetails } from '../i18n/format';
+import { formatDay, formatNamedDay, joinDetails } from '../i18n/format';
 import { selectCompletion, selectShownDay, selectUnlistedActions } from '../redux/selectors/days';
 
 function UnlistedRow({ action, day }) {
@@ -21,7 +21,11 @@ function UnlistedRow({ action, day }) {
     <ActionRow
       action={action}
       colour={view.vision.colour}
-      detail={joinDetails(view.milestone.title, describeEffect(action, view.milestone, completion))}
+      detail={joinDetails(
+        view.milestone.title,
+        action.dueDate && formatDay(action.dueDate, day),
+        describeEffect(action, view.milestone, completion),
+      )}
       done={Boolean(completion)}
       onPress={() => tick(action, day)}
     />

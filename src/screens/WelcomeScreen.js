@@ -2,8 +2,8 @@ import { Image, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import mark from '../../assets/mark.png';
+import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
-import { FieldMessage } from '../components/form/FieldMessage';
 import { Row } from '../components/Row';
 import { Text } from '../components/Text';
 import { useAttempt } from '../components/useAttempt';
@@ -24,6 +24,7 @@ export function WelcomeScreen() {
   const dispatch = useDispatch();
   const notice = useSelector((state) => state.session.notice);
   const { attempt, busy, message } = useAttempt('signIn');
+  const word = message ?? (notice && t(`welcome.${notice}`));
 
   return (
     <ScrollView
@@ -50,7 +51,7 @@ export function WelcomeScreen() {
             detail={t(`welcome.${layer}Body`)}
           />
         ))}
-        <FieldMessage problem={message} hint={notice && t(`welcome.${notice}`)} />
+        {word && <Banner role="alert" icon="information-outline" text={word} />}
         <Button
           icon="google"
           label={t('welcome.signIn')}

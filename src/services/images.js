@@ -1,6 +1,8 @@
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { centreCrop, MAX_PHOTO_HEIGHT, PHOTO_ASPECT } from '../../core/photos';
+import { centreCrop, PHOTO_HEIGHT, PHOTO_ASPECT } from '../../core/photos';
+
+const SIZE = { width: PHOTO_HEIGHT * PHOTO_ASPECT, height: PHOTO_HEIGHT };
 
 export const images = {
   /**
@@ -10,10 +12,9 @@ export const images = {
   async frame(uri) {
     const context = ImageManipulator.manipulate(uri);
     // The picker's own dimensions can be zero.
-    const crop = centreCrop(await context.renderAsync());
-    context.crop(crop);
-    if (crop.height > MAX_PHOTO_HEIGHT)
-      context.resize({ width: MAX_PHOTO_HEIGHT * PHOTO_ASPECT, height: MAX_PHOTO_HEIGHT });
+    context.crop(centreCrop(await context.renderAsync())).resize(SIZE);
+    // A JPEG has no transparency. Only the manipulator's browser version can say what replaces it.
+    context.extent?.({ ...SIZE, backgroundColor: 'white' });
     const framed = await context.renderAsync();
     return async (compress) => (await framed.saveAsync({ format: SaveFormat.JPEG, compress })).uri;
   },

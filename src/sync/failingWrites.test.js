@@ -17,13 +17,18 @@ test('whichever SQLite write fails, what was acknowledged is kept, and nothing e
 
     let expected = 100;
     for (const day of ['2027-01-09', '2027-01-11']) {
-      await device.tick(habit, { day }).then(() => (expected += 2), () => {});
+      await device.tick(habit, { day }).then(
+        () => (expected += 2),
+        () => {},
+      );
       await device.sync();
     }
     device.beforeWrite = () => {};
     await device.sync();
 
-    const values = [device, await device.restart(), await addDevice(server)].map((each) => each.ring(milestone).currentValue);
+    const values = [device, await device.restart(), await addDevice(server)].map(
+      (each) => each.ring(milestone).currentValue,
+    );
     expect({ failing, values }).toEqual({ failing, values: [expected, expected, expected] });
   } while (writes >= failing);
   expect(failing).toBeGreaterThan(20);

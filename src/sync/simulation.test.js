@@ -22,7 +22,11 @@ const STEPS = 200;
 function diceFor(seed) {
   const rolls = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: 20 * STEPS });
   const below = (limit) => rolls.pop() % limit;
-  return { below, pick: (items) => items[below(items.length)], id: () => v5(String(rolls.pop()), NIL) };
+  return {
+    below,
+    pick: (items) => items[below(items.length)],
+    id: () => v5(String(rolls.pop()), NIL),
+  };
 }
 
 /** Loses requests and replies, and keeps some requests to deliver late, again or for the first time. */
@@ -36,26 +40,37 @@ const badNetwork = (dice, late) => async (send, kind) => {
 
 /** What a user might do on a device, noted in the ledger. Ticks and syncs are the most common. */
 function choicesOn(device, dice, ledger) {
-  const [vision, milestone, habit] = [selectVisionList, selectMilestoneList, selectActionList].map((list) => dice.pick(device.select(list)));
+  const [vision, milestone, habit] = [selectVisionList, selectMilestoneList, selectActionList].map(
+    (list) => dice.pick(device.select(list)),
+  );
   const save = (change) => device.dispatch(edit(() => [change]));
-  const deleteItem = (item) => device.dispatch(deleteWithContents(item)).then(() => ledger.deleted.add(item.id));
+  const deleteItem = (item) =>
+    device.dispatch(deleteWithContents(item)).then(() => ledger.deleted.add(item.id));
 
   async function tick() {
     const day = addDays('2027-01-11', -dice.below(7));
     const id = completionId(habit, day);
     if (device.select(selectCompletion, habit, day)) ledger.deleted.add(id);
-    else ledger.ticks.push([id, habit.milestoneId, device.ring({ id: habit.milestoneId }).vision.id]);
+    else
+      ledger.ticks.push([id, habit.milestoneId, device.ring({ id: habit.milestoneId }).vision.id]);
     await device.tick(habit, { day });
   }
 
   return [
     [1, () => save(put(aVision({ id: dice.id() })))],
     [vision && 3, () => save(put(aMilestone(vision, { id: dice.id() })))],
-    [vision && 2, () => save(patch(dice.pick([vision, milestone ?? vision]), { title: `Name ${dice.below(99)}` }))],
+    [
+      vision && 2,
+      () =>
+        save(patch(dice.pick([vision, milestone ?? vision]), { title: `Name ${dice.below(99)}` })),
+    ],
     [vision && dice.below(3) === 0, () => deleteItem(vision)],
     [milestone && 1, () => deleteItem(milestone)],
     [milestone && 4, () => save(put(aHabit(milestone, { id: dice.id() })))],
-    [milestone && 1, () => save(put(anEntry(milestone, '2027-01-08', { id: dice.id(), reading: dice.below(9) })))],
+    [
+      milestone && 1,
+      () => save(put(anEntry(milestone, '2027-01-08', { id: dice.id(), reading: dice.below(9) }))),
+    ],
     [habit && 14, tick],
     [habit && 3, () => device.dispatch(changeAction(habit, { milestoneId: milestone.id }))],
     [habit && 2, () => device.dispatch(changeAction(habit, { contribution: 1 + dice.below(5) }))],
@@ -98,24 +113,31 @@ async function simulate(seed) {
   return { devices, ledger, onServer: account.records().sort((a, b) => compareText(a.id, b.id)) };
 }
 
-test.each(Array.from({ length: SEEDS }, (_, index) => FIRST_SEED + index))('three devices end equal and lose no tick: seed %d', async (seed) => {
-  const { devices, ledger, onServer } = await simulate(seed);
-  const living = onServer.filter(isLiving);
-  const livingIds = new Set(living.map(({ id }) => id));
-  const wasDeleted = (id) => ledger.deleted.has(id);
+test.each(Array.from({ length: SEEDS }, (_, index) => FIRST_SEED + index))(
+  'three devices end equal and lose no tick: seed %d',
+  async (seed) => {
+    const { devices, ledger, onServer } = await simulate(seed);
+    const living = onServer.filter(isLiving);
+    const livingIds = new Set(living.map(({ id }) => id));
+    const wasDeleted = (id) => ledger.deleted.has(id);
 
-  const doomed = new Set(ledger.ticks.filter((ids) => ids.some(wasDeleted)).map(([id]) => id));
-  const lostTicks = ledger.ticks.filter(([id]) => !doomed.has(id) && !livingIds.has(id));
-  const orphans = living.filter((record) => parentIdOf(record) && !livingIds.has(parentIdOf(record)));
-  const revived = living.filter(({ type, id }) => type !== 'completion' && wasDeleted(id));
-  expect({ lostTicks, orphans, revived }).toEqual({ lostTicks: [], orphans: [], revived: [] });
+    const doomed = new Set(ledger.ticks.filter((ids) => ids.some(wasDeleted)).map(([id]) => id));
+    const lostTicks = ledger.ticks.filter(([id]) => !doomed.has(id) && !livingIds.has(id));
+    const orphans = living.filter(
+      (record) => parentIdOf(record) && !livingIds.has(parentIdOf(record)),
+    );
+    const revived = living.filter(({ type, id }) => type !== 'completion' && wasDeleted(id));
+    expect({ lostTicks, orphans, revived }).toEqual({ lostTicks: [], orphans: [], revived: [] });
 
-  for (const device of devices) {
-    expect(device.queueLength()).toBe(0);
-    expect(device.records()).toEqual(onServer);
-    for (const milestone of living.filter(({ type }) => type === 'milestone')) {
-      const entries = living.filter((record) => record.milestoneId === milestone.id && movesProgress(record));
-      expect(device.ring(milestone).standing).toEqual(standingOf(milestone, entries));
+    for (const device of devices) {
+      expect(device.queueLength()).toBe(0);
+      expect(device.records()).toEqual(onServer);
+      for (const milestone of living.filter(({ type }) => type === 'milestone')) {
+        const entries = living.filter(
+          (record) => record.milestoneId === milestone.id && movesProgress(record),
+        );
+        expect(device.ring(milestone).standing).toEqual(standingOf(milestone, entries));
+      }
     }
-  }
-});
+  },
+);

@@ -30,8 +30,10 @@ async function twoDevices(more = []) {
   return { server, account, a, b, syncBoth, onBoth: (read) => [read(a), read(b)] };
 }
 
-const rename = (title) => saveVision(vision.id, { vision, photos: [], notes: [] }, { title, photos: [], notes: [] });
-const logReading = (amount, date) => logProgress({ id: v4(), milestoneId: milestone.id, values: { how: 'reading', amount, date } });
+const rename = (title) =>
+  saveVision(vision.id, { vision, photos: [], notes: [] }, { title, photos: [], notes: [] });
+const logReading = (amount, date) =>
+  logProgress({ id: v4(), milestoneId: milestone.id, values: { how: 'reading', amount, date } });
 const moveHabit = changeAction(habit, { milestoneId: next.id });
 
 test('the same tick on both devices is one tick', async () => {
@@ -52,7 +54,8 @@ test('the reading of the later day stands, whichever was logged last', async () 
 test('a lost reply doubles nothing', async () => {
   const { a, syncBoth, onBoth } = await twoDevices();
   await a.tick(habit);
-  a.network = (send, kind) => send().then((reply) => (kind === 'push' ? Promise.reject({ reason: 'timeout' }) : reply));
+  a.network = (send, kind) =>
+    send().then((reply) => (kind === 'push' ? Promise.reject({ reason: 'timeout' }) : reply));
   await a.sync();
   expect(a.queueLength()).toBe(1);
   a.network = (send) => send();
@@ -89,7 +92,8 @@ test('a fresh install overwrites nothing, and shows nothing until it has everyth
   const before = account.records();
 
   let pages = 0;
-  const losingSecondPage = (send, kind) => (kind === 'pull' && (pages += 1) === 2 ? Promise.reject({ reason: 'offline' }) : send());
+  const losingSecondPage = (send, kind) =>
+    kind === 'pull' && (pages += 1) === 2 ? Promise.reject({ reason: 'offline' }) : send();
   const fresh = await addDevice(server, { zone: 'Asia/Tokyo', network: losingSecondPage });
   expect(fresh.select(selectStage)).toBe('opening');
   await fresh.sync();
@@ -99,13 +103,21 @@ test('a fresh install overwrites nothing, and shows nothing until it has everyth
   expect(account.records()).toEqual(before);
 });
 
-test.each([['a', 'a'], ['a', 'b'], ['b', 'a'], ['b', 'b']])('a habit that a moved survives when %s deletes its old milestone and %s syncs first', async (deleter, first) => {
-  const devices = await twoDevices();
-  await devices.a.dispatch(moveHabit);
-  await devices[deleter].dispatch(deleteWithContents(milestone));
-  await devices.syncBoth(devices[first]);
-  expect(devices.onBoth((device) => device.rows())).toEqual([['Morning run'], ['Morning run']]);
-});
+test.each([
+  ['a', 'a'],
+  ['a', 'b'],
+  ['b', 'a'],
+  ['b', 'b'],
+])(
+  'a habit that a moved survives when %s deletes its old milestone and %s syncs first',
+  async (deleter, first) => {
+    const devices = await twoDevices();
+    await devices.a.dispatch(moveHabit);
+    await devices[deleter].dispatch(deleteWithContents(milestone));
+    await devices.syncBoth(devices[first]);
+    expect(devices.onBoth((device) => device.rows())).toEqual([['Morning run'], ['Morning run']]);
+  },
+);
 
 test('a late rename doesn’t take a habit back into a deleted milestone', async () => {
   const { a, b, syncBoth } = await twoDevices();
@@ -144,17 +156,27 @@ test('a deleted vision stays deleted, with all that was added to it since', asyn
   const added = aMilestone(vision);
   await b.dispatch(addMilestone(added.id, added));
   await syncBoth(b);
-  expect(account.records().filter(isLiving).map(({ type }) => type)).toEqual(['setting']);
+  expect(
+    account
+      .records()
+      .filter(isLiving)
+      .map(({ type }) => type),
+  ).toEqual(['setting']);
   expect(b.select(selectVision, vision.id)).toBeUndefined();
 });
 
 test('a rename wins over one from a clock that was a year ahead', async () => {
   const { account, b, syncBoth, onBoth } = await twoDevices();
-  await account.push([{ ...vision, title: 'From next year', updatedAt: Date.now() + 365 * DAY_MS }]);
+  await account.push([
+    { ...vision, title: 'From next year', updatedAt: Date.now() + 365 * DAY_MS },
+  ]);
   await b.sync();
   await b.dispatch(rename('From now'));
   await syncBoth(b);
-  expect(onBoth((device) => device.select(selectVision, vision.id).title)).toEqual(['From now', 'From now']);
+  expect(onBoth((device) => device.select(selectVision, vision.id).title)).toEqual([
+    'From now',
+    'From now',
+  ]);
 });
 
 test('a clock that is wrong is corrected by the server’s', async () => {
@@ -172,7 +194,9 @@ test('an editor saves only what its user touched', async () => {
   const { a, b, syncBoth } = await twoDevices();
   await b.dispatch(changeMilestone(milestone, { targetValue: 50 }));
   await syncBoth(b);
-  await a.dispatch(changeMilestone(milestone, { title: 'Renamed', targetValue: milestone.targetValue }));
+  await a.dispatch(
+    changeMilestone(milestone, { title: 'Renamed', targetValue: milestone.targetValue }),
+  );
   expect(a.ring(milestone).milestone).toMatchObject({ title: 'Renamed', targetValue: 50 });
 });
 
@@ -180,14 +204,20 @@ test('after the server is restored, devices send their work and photos again', a
   const { account, a, b, syncBoth, onBoth } = await twoDevices();
   const restore = account.backUp();
   await a.tick(habit);
-  await a.dispatch(pickPhotos(1, (photoPath) => a.dispatch(saveMoment(v4(), null, { title: 'Finish', occurredOn: '2027-01-11', photoPath }))));
+  await a.dispatch(
+    pickPhotos(1, (photoPath) =>
+      a.dispatch(saveMoment(v4(), null, { title: 'Finish', occurredOn: '2027-01-11', photoPath })),
+    ),
+  );
   await b.tick(habit, { day: '2027-01-10' });
   await syncBoth();
   restore();
   account.photos.clear();
   await syncBoth();
   expect(account.records()).toEqual(expect.arrayContaining(a.records()));
-  expect([account.photos.size, ...onBoth((device) => device.ring(milestone).percent)]).toEqual([1, 40, 40]);
+  expect([account.photos.size, ...onBoth((device) => device.ring(milestone).percent)]).toEqual([
+    1, 40, 40,
+  ]);
 });
 
 test('a photo that was never saved is neither uploaded nor kept', async () => {
@@ -201,13 +231,16 @@ test('a photo that was never saved is neither uploaded nor kept', async () => {
 test('a refused record is set aside, with its reason, and holds nothing up', async () => {
   const { a, b } = await twoDevices();
   await a.dispatch(rename('Refused'));
-  a.network = async (send, kind) => (kind === 'push' ? { refused: [{ id: vision.id, reason: 'no' }] } : send());
+  a.network = async (send, kind) =>
+    kind === 'push' ? { refused: [{ id: vision.id, reason: 'no' }] } : send();
   await a.sync();
   a.network = (send) => send();
   await a.tick(habit);
   await a.sync();
   await b.sync();
-  expect(a.select((state) => Object.values(state.sync.refused))).toMatchObject([{ title: 'Refused', reason: 'no' }]);
+  expect(a.select((state) => Object.values(state.sync.refused))).toMatchObject([
+    { title: 'Refused', reason: 'no' },
+  ]);
   expect([a.queueLength(), b.ring(milestone).percent]).toEqual([1, 20]);
   await a.dispatch(rename('Edited'));
   await a.sync();

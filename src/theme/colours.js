@@ -36,7 +36,7 @@ export const darkColours = {
   primary: '#acc6ff',
   onPrimary: '#10264f',
   tint: '#293854',
-  bar: '#1c222e',
+  bar: '#1a2845',
   quietOnBar: '#a6b0c5',
   notice: '#39435a',
   caution: '#f5bd6e',

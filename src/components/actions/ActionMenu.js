@@ -5,7 +5,11 @@ import { latest } from '../../../core/days';
 import { t } from '../../i18n';
 import { formatNearDay } from '../../i18n/format';
 import { selectIsDueToday, selectToday } from '../../redux/selectors/days';
-import { selectActiveMilestones, selectMilestoneView } from '../../redux/selectors/plan';
+import {
+  selectActiveMilestones,
+  selectMilestone,
+  selectMilestoneView,
+} from '../../redux/selectors/plan';
 import { changeAction, copyTaskMonthly, deleteAction } from '../../redux/thunks/actions';
 import { deleteRecord } from '../../redux/thunks/items';
 import { putOffAction } from '../../redux/thunks/ticks';
@@ -74,6 +78,7 @@ function usePlanItems(action, isDoneTask, isPlanning) {
   const pickDay = usePicker('DayPicker');
   const { benchOrRestore } = useItemCommands(action);
   const today = useSelector(selectToday);
+  const unit = useSelector((state) => selectMilestone(state, action.milestoneId)?.unit);
   const canMove = useSelector((state) =>
     selectActiveMilestones(state).some(({ id }) => id !== action.milestoneId),
   );
@@ -84,11 +89,15 @@ function usePlanItems(action, isDoneTask, isPlanning) {
       changeAction(action, { dueDate }),
       t('action.wasScheduled', { title, day: formatNearDay(dueDate, today) }),
     );
-  const moveTo = (milestone) =>
-    run(
+  function moveTo(milestone) {
+    // 120 € must not quietly become 120 km.
+    if (action.contribution > 0 && milestone.unit !== unit)
+      return openEditor('ActionEditor', { action, newMilestoneId: milestone.id });
+    return run(
       changeAction(action, { milestoneId: milestone.id }),
       t('action.wasMoved', { title: milestone.title }),
     );
+  }
 
   return [
     action.kind === 'task' &&

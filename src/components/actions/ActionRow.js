@@ -8,7 +8,7 @@ import { Row } from '../Row';
 import { useOpenSheet } from '../sheets/SheetHost';
 import { useEditGuard } from '../useEdit';
 
-/** A task or a habit, with its checkbox and the button that opens `menu`. */
+/** A task or a habit, with its checkbox and the button that opens `menu`, as a tap does with no `onPress`. */
 export function ActionRow({ action, colour, detail, done, disabled, onPress, menu, children }) {
   const colours = useColours();
   const { ink } = useVisionTones(colour);
@@ -32,7 +32,7 @@ export function ActionRow({ action, colour, detail, done, disabled, onPress, men
       detail={detail}
       muted={done}
       disabled={disabled}
-      onPress={onPress}
+      onPress={onPress ?? openMenu}
       onLongPress={openMenu}
     >
       {children}

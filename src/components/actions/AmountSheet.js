@@ -29,7 +29,7 @@ export function AmountSheet({
 
   return (
     <FormProvider {...form}>
-      <Sheet hasField title={title} body={body}>
+      <Sheet hasField isHeld={form.formState.isDirty} title={title} body={body}>
         <AmountField
           autoFocus
           name="amount"
@@ -39,6 +39,7 @@ export function AmountSheet({
           onSubmitEditing={submit}
         />
         <Button label={t('common.save')} onPress={submit} />
+        <Button kind="plain" label={t('common.cancel')} onPress={close} />
       </Sheet>
     </FormProvider>
   );

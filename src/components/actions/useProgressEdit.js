@@ -1,6 +1,7 @@
 import { useStore } from 'react-redux';
 import { t } from '../../i18n';
 import { describeValues } from '../../i18n/describe';
+import { briefly } from '../../i18n/format';
 import { selectMilestoneView } from '../../redux/selectors/plan';
 import { useServices } from '../../services/context';
 import { useEdit } from '../useEdit';
@@ -18,7 +19,7 @@ export function useProgressEdit() {
       const { milestone, currentValue } = view();
       if (otherwise && currentValue === before) return otherwise;
       return t('action.standing', {
-        title: milestone.title,
+        title: briefly(milestone.title),
         values: describeValues(milestone, currentValue),
       });
     });

@@ -7,10 +7,16 @@ import { PickerField } from './PickerField';
 import { useField } from './useField';
 
 /** `presets` are `{label, value}` chips for the days most often wanted. */
-export function DayField({ name, label, min, max, presets }) {
+export function DayField({ name, label, min, max, presets, beforeChange }) {
   const { value, onChange, problem } = useField(name);
   const today = useSelector(selectToday);
   const pickDay = usePicker('DayPicker');
+
+  function change(day) {
+    beforeChange?.(day);
+    onChange(day);
+  }
+
   return (
     <>
       <PickerField
@@ -18,9 +24,9 @@ export function DayField({ name, label, min, max, presets }) {
         label={label}
         text={value && formatLongDay(value)}
         problem={problem}
-        onPress={() => pickDay({ title: label, value: value ?? today, min, max, onPick: onChange })}
+        onPress={() => pickDay({ title: label, value: value ?? today, min, max, onPick: change })}
       />
-      {presets && <Chips options={presets} value={value} onChange={onChange} />}
+      {presets && <Chips options={presets} value={value} onChange={change} />}
     </>
   );
 }

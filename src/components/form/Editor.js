@@ -11,10 +11,10 @@ import { Questions } from './Question';
 import { useSubmit } from './useEditorForm';
 
 /** A form's screen. `onSave(values)` resolves to whether it worked; until then the form stays. */
-export function Editor({ title, form, onSave, onSaved, isWaiting, footer, children }) {
+export function Editor({ title, form, onSave, onSaved, onInvalid, isWaiting, footer, children }) {
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
-  const { submit, isSubmitted } = useSubmit(form, onSave, onSaved ?? navigation.goBack);
+  const { submit, isSubmitted } = useSubmit(form, onSave, onSaved ?? navigation.goBack, onInvalid);
 
   useEffect(() => {
     hideNotice();

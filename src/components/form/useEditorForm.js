@@ -31,7 +31,7 @@ export const useDraft = (schema) =>
   schema.cast(useWatch(), { assert: false, context: { decimalMark } });
 
 /** Submits at most once, however often it is pressed. `save` resolves to whether it worked. */
-export function useSubmit(form, save, onSaved) {
+export function useSubmit(form, save, onSaved, onInvalid) {
   const isSubmitted = useRef(false);
 
   async function saveOnce(values) {
@@ -41,5 +41,5 @@ export function useSubmit(form, save, onSaved) {
     if (isSubmitted.current) onSaved();
   }
 
-  return { submit: () => form.handleSubmit(saveOnce)(), isSubmitted };
+  return { submit: () => form.handleSubmit(saveOnce, onInvalid)(), isSubmitted };
 }

@@ -3,7 +3,14 @@ import { Button } from '../Button';
 import { Sheet } from './Sheet';
 import { useCloseSheet } from './SheetHost';
 
-export function ConfirmSheet({ title, body, confirm, cancel = t('common.cancel'), onConfirm }) {
+export function ConfirmSheet({
+  title,
+  body,
+  confirm,
+  kind,
+  cancel = t('common.cancel'),
+  onConfirm,
+}) {
   const close = useCloseSheet();
 
   function closeAndConfirm() {
@@ -13,7 +20,7 @@ export function ConfirmSheet({ title, body, confirm, cancel = t('common.cancel')
 
   return (
     <Sheet title={title} body={body}>
-      <Button label={confirm} onPress={closeAndConfirm} />
+      <Button kind={kind} label={confirm} onPress={closeAndConfirm} />
       <Button kind="plain" label={cancel} onPress={close} />
     </Sheet>
   );

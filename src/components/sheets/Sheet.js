@@ -9,8 +9,11 @@ import { themedStyles } from '../../theme/useColours';
 import { Text } from '../Text';
 import { useCloseSheet } from './SheetHost';
 
-/** A dialog at the foot of the screen, within a thumb's reach. `hasField` leaves the focus to that. */
-export function Sheet({ title, body, hasField, children }) {
+/**
+ * A dialog at the foot of the screen, within a thumb's reach. `hasField` leaves the focus to that,
+ * and `isHeld` keeps a stray tap outside from closing it.
+ */
+export function Sheet({ title, body, hasField, isHeld, children }) {
   const styles = useStyles();
   const close = useCloseSheet();
   const { bottom } = useSafeAreaInsets();
@@ -24,6 +27,8 @@ export function Sheet({ title, body, hasField, children }) {
   return (
     <Modal
       visible
+      dismissable={!isHeld}
+      dismissableBackButton
       onDismiss={close}
       overlayAccessibilityLabel={t('common.close')}
       style={styles.atFoot}

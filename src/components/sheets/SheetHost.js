@@ -1,7 +1,7 @@
 import { createContext, use, useCallback, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { layout } from '../layout';
-import { hideNotice } from '../Notices';
+import { hideNotice, Notices } from '../Notices';
 
 const OpenContext = createContext(null);
 const CloseContext = createContext(null);
@@ -27,12 +27,14 @@ export function SheetHost({ children }) {
 
   return (
     <OpenContext value={open}>
-      <View aria-hidden={element !== null} collapsable={false} style={layout.fill}>
-        {children}
-      </View>
-      <CloseContext key={key} value={close}>
-        {element}
-      </CloseContext>
+      <Notices isFootTaken={element !== null}>
+        <View aria-hidden={element !== null} collapsable={false} style={layout.fill}>
+          {children}
+        </View>
+        <CloseContext key={key} value={close}>
+          {element}
+        </CloseContext>
+      </Notices>
     </OpenContext>
   );
 }

@@ -7,6 +7,7 @@ const initialState = {
   entitlement: null,
   confirmedAt: 0,
   postedReceipt: null,
+  isReceiptWaiting: false,
   notice: null,
 };
 
@@ -15,6 +16,7 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     signedIn: (_, { payload }) => ({ ...initialState, ...payload }),
+    receiptTried: (state, { payload: isReceiptWaiting }) => ({ ...state, isReceiptWaiting }),
     entitlementConfirmed(state, { payload: { entitlement, ...rest } }) {
       // Sync resumes after a 403 only when this object changes.
       if (!shallowEqual(state.entitlement, entitlement)) state.entitlement = entitlement;
@@ -25,4 +27,4 @@ export const sessionSlice = createSlice({
     builder.addCase(signedOut, (_, { payload }) => ({ ...initialState, notice: payload })),
 });
 
-export const { signedIn, entitlementConfirmed } = sessionSlice.actions;
+export const { signedIn, receiptTried, entitlementConfirmed } = sessionSlice.actions;

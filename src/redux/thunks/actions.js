@@ -44,7 +44,7 @@ export const addAction = (id, fields) => async (dispatch) => {
 
 export const changeAction = (original, fields) =>
   edit(async ({ state, sql, today }) => {
-    const stored = stillThere(await findLiving(sql, original.id));
+    const stored = (await findLiving(sql, original.id)) ?? original;
     const touched = touchedFields(original, fields);
     stillThere(selectMilestone(state, touched.milestoneId ?? stored.milestoneId));
     if (touched.milestoneId && (await isDoneTask(sql, stored)))

@@ -17,19 +17,26 @@ async function compress(uri, { images, files }) {
   throw new Error('The picture stays over the size limit.');
 }
 
+async function keepPhoto(uri, services) {
+  const { db, photos } = services.current.account;
+  const id = services.newId();
+  const jpeg = await compress(uri, services).catch(refuseAs('notAPicture'));
+  await db.run((sql) => setUploadState(sql, id, 'pending')).catch(refuseAs('noRoom'));
+  await photos.keep(id, jpeg).catch(refuseAs('noRoom'));
+  return photoPathFor(id);
+}
+
 /** Lets the user pick up to `limit` photos, keeps each on the device, and hands `onKept` its path. */
 export const pickPhotos = (limit, onKept) => async (dispatch, getState, services) => {
-  const { db, photos } = services.current.account;
   if (!(await services.photoPicker.requestPermission())) throw new EditRefused('photosDenied');
   const picked = await services.photoPicker.pick(limit).catch(refuseAs('notAPicture'));
 
+  // One bad file doesn't cost the user the others.
+  let failure;
   for (const uri of picked.slice(0, limit)) {
-    const id = services.newId();
-    const jpeg = await compress(uri, services).catch(refuseAs('notAPicture'));
-    await db.run((sql) => setUploadState(sql, id, 'pending')).catch(refuseAs('noRoom'));
-    await photos.keep(id, jpeg).catch(refuseAs('noRoom'));
-    onKept(photoPathFor(id));
+    await keepPhoto(uri, services).then(onKept, (error) => (failure = error));
   }
+  if (failure) throw failure;
   if (picked.length > limit) throw new EditRefused('tooManyPhotos');
 };
 

@@ -1,7 +1,7 @@
 import { v5 } from 'uuid';
 import { mayEdit, neededToEdit } from '../../../core/entitlement';
 import { prompted } from '../events';
-import { entitlementConfirmed } from '../slices/session';
+import { entitlementConfirmed, receiptTried } from '../slices/session';
 
 // Enough to recognise a receipt, without keeping it in plain storage.
 const fingerprintOf = ({ store, receipt }, userId) => v5(`${store}:${receipt}`, userId);
@@ -10,14 +10,21 @@ const postReceipt =
   (proof) =>
   async (dispatch, getState, { current, clock }) => {
     const { api, userId } = current.account;
-    const entitlement = await api.postReceipt(proof);
-    dispatch(
-      entitlementConfirmed({
-        entitlement,
-        confirmedAt: clock.now(),
-        postedReceipt: fingerprintOf(proof, userId),
-      }),
-    );
+    try {
+      const entitlement = await api.postReceipt(proof);
+      dispatch(
+        entitlementConfirmed({
+          entitlement,
+          confirmedAt: clock.now(),
+          postedReceipt: fingerprintOf(proof, userId),
+          isReceiptWaiting: false,
+        }),
+      );
+    } catch (error) {
+      const isRefused = error.status === 422;
+      dispatch(receiptTried(!isRefused));
+      if (isRefused) throw error;
+    }
   };
 
 /** The store remembers a purchase, so a receipt that couldn't be posted is found again here. */
@@ -53,19 +60,13 @@ export const checkMayEdit =
     return !needed();
   };
 
-/** Resolves to 'purchased', 'pending', 'cancelled', or 'unposted' when only the server is missing. */
+/** Resolves to 'purchased', 'pending' or 'cancelled'. */
 export const purchase =
   (plan) =>
   async (dispatch, getState, { current, billing }) => {
     const { outcome, proof } = await billing.purchase(plan, current.account.userId);
-    if (outcome !== 'purchased') return outcome;
-    try {
-      await dispatch(postReceipt(proof));
-      return outcome;
-    } catch (error) {
-      if (error.status === 422) throw error;
-      return 'unposted';
-    }
+    if (outcome === 'purchased') await dispatch(postReceipt(proof));
+    return outcome;
   };
 
 /** Resolves to 'restored' or 'nothing'. */

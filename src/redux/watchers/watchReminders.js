@@ -1,9 +1,11 @@
+import { mayEdit } from '../../../core/entitlement';
 import { remindersFor } from '../../../core/reminders';
 import { whenever } from '../events';
 import { selectMarksOf } from '../selectors/days';
 import { selectActiveActions, selectMilestone, selectSettings } from '../selectors/plan';
 import { dayTurned } from '../slices/calendar';
 import { recordsEdited, workingSetRead } from '../slices/records';
+import { entitlementConfirmed } from '../slices/session';
 import { remember } from '../thunks/device';
 import { askToNotify } from '../thunks/settings';
 
@@ -12,7 +14,11 @@ const SETTLE_MS = 250;
 
 function wantedReminders(state, clock) {
   const { reminderEnabled, dayStartHour } = selectSettings(state);
-  const actions = reminderEnabled ? selectActiveActions(state) : [];
+  // A lapsed user could neither tick nor switch reminders off.
+  const actions =
+    reminderEnabled && mayEdit(state.session.entitlement, clock.now())
+      ? selectActiveActions(state)
+      : [];
   return remindersFor({
     actions,
     marksOf: selectMarksOf(state),
@@ -55,6 +61,8 @@ export const watchReminders =
     return [
       () => clearTimeout(timer),
       lifecycle.onForeground(rescheduleSoon),
-      dispatch(whenever([recordsEdited, workingSetRead, dayTurned], rescheduleSoon)),
+      dispatch(
+        whenever([recordsEdited, workingSetRead, dayTurned, entitlementConfirmed], rescheduleSoon),
+      ),
     ];
   };

@@ -21,7 +21,7 @@ import { HabitSchedule, TaskSchedule } from './Schedule';
 import { fieldsOf, valuesOf } from './values';
 
 /** Its defaults make it the quick way to add, too: a title and Save give a task for today. */
-export function ActionEditorScreen({ route: { params } }) {
+export function ActionEditorScreen({ navigation, route: { params } }) {
   const { action, isDoneTask, newMilestoneId } = params;
   const run = useEdit();
   const id = useRecordId(action?.id);
@@ -29,7 +29,7 @@ export function ActionEditorScreen({ route: { params } }) {
   const likeliestId = useOpenedWith(selectLikeliestMilestoneId);
   const form = useEditorForm(
     actionForm,
-    valuesOf(action, { milestoneId: likeliestId, day: today, ...params }),
+    valuesOf(action, { milestoneId: likeliestId, ...params }, today),
   );
   const { control, setValue } = form;
   const [kind, milestoneId] = useWatch({ control, name: ['kind', 'milestoneId'] });
@@ -41,15 +41,22 @@ export function ActionEditorScreen({ route: { params } }) {
 
   function save(values) {
     const fields = fieldsOf(values);
-    if (action) return run(changeAction(action, fields));
+    if (action)
+      return run(changeAction(action, fields), t('actionEditor.saved', { title: fields.title }));
     return run(
       addAction(id, fields),
       t('actionEditor.added', { title: fields.title, when: describeSchedule(fields, today) }),
     );
   }
 
+  function askForFirstMilestone(errors) {
+    if (errors.milestoneId && !errors.title)
+      navigation.navigate('MilestoneEditor', { forAction: true });
+  }
+
   return (
     <Editor
+      onInvalid={askForFirstMilestone}
       title={t(action ? 'actionEditor.edit' : 'actionEditor.new')}
       form={form}
       onSave={save}

@@ -9,13 +9,7 @@ export function EffectQuestion({ milestone }) {
   const { problem } = useField('contribution');
 
   // A manual milestone has no use for the contribution, but a mistyped one must stay in sight.
-  if (milestone?.progressMode === 'manual' && !problem) {
-    return (
-      <Question title={t('actionEditor.manualQuestion')} hint={t('actionEditor.manualHint')}>
-        <ChoiceField name="asksAmount" as={SwitchRow} flush title={t('actionEditor.asksReading')} />
-      </Question>
-    );
-  }
+  if (milestone?.progressMode === 'manual' && !problem) return null;
   return (
     <Question title={t('actionEditor.effect')} hint={t('actionEditor.effectHint')}>
       <AmountField

@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { actionForm } from '../../../core/forms';
 import { directionOf } from '../../../core/progress';
 import { Chip, Chips } from '../../components/Chips';
+import { ChoiceField } from '../../components/form/ChoiceField';
 import { FieldMessage } from '../../components/form/FieldMessage';
 import { asTyped, useDraft } from '../../components/form/useEditorForm';
 import { useField } from '../../components/form/useField';
@@ -83,6 +84,15 @@ export function QuickChips({ view, canMove }) {
       <View style={layout.wrap}>
         <MilestoneChip view={view} disabled={!canMove} onChoose={onChange} />
         {view?.milestone.progressMode === 'actions' && <AddsChips milestone={view.milestone} />}
+        {view?.milestone.progressMode === 'manual' && (
+          <ChoiceField
+            name="asksAmount"
+            options={[
+              { value: true, label: t('actionEditor.recordsReading') },
+              { value: false, label: t('actionEditor.addsNothing') },
+            ]}
+          />
+        )}
       </View>
       <FieldMessage problem={problem} />
     </View>

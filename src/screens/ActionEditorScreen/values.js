@@ -2,16 +2,16 @@ import { weekdayOf } from '../../../core/days';
 import { asTyped } from '../../components/form/useEditorForm';
 
 /** The form holds an answer for every kind and rule, so that switching between them loses none. */
-export function valuesOf(action, { milestoneId, day }) {
+export function valuesOf(action, { milestoneId, day }, today) {
   return {
     title: action?.title ?? '',
     milestoneId: action?.milestoneId ?? milestoneId,
     kind: action?.kind ?? 'task',
-    dueDate: action ? (action.dueDate ?? null) : day,
-    startDate: action?.startDate ?? day,
+    dueDate: (action ? action.dueDate : day) ?? null,
+    startDate: action?.startDate ?? day ?? today,
     repeat: {
       type: action?.repeat?.type ?? 'daily',
-      days: action?.repeat?.days ?? [weekdayOf(day)],
+      days: action?.repeat?.days ?? [weekdayOf(day ?? today)],
       count: action?.repeat?.count ?? 3,
     },
     contribution: asTyped(action?.contribution ?? 1),

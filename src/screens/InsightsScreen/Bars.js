@@ -23,6 +23,11 @@ function Bar({ x, y, y0, slot, fill }) {
   ) : null;
 }
 
+function roundUp(count) {
+  const step = 10 ** Math.floor(Math.log10(count));
+  return step * Math.ceil(count / step);
+}
+
 function ticksFor(window, bars, nameOf) {
   if (window === 'week')
     return bars.map((_, index) => ({ value: index, label: formatWeekday(index + 1, 'short') }));
@@ -40,7 +45,7 @@ export function Bars({ insights: { window, bars }, today }) {
   const byMonth = window === 'allTime';
   const nameOf = (day) => (byMonth ? formatMonth(day) : formatDay(day, today));
   const tallest = bars.reduce((a, b) => (b.count > a.count ? b : a));
-  const top = Math.max(2, 2 * Math.ceil(tallest.count / 2));
+  const top = 2 * roundUp(Math.max(1, tallest.count / 2));
 
   return (
     <>

@@ -6,7 +6,7 @@ import { formatNumber, formatPercent } from '../../i18n/format';
 import { radius, space } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useColours';
 
-const NARROWEST = 104;
+const NARROWEST = 90;
 
 export function Tiles({ insights: { completed, rate, milestonesFinished } }) {
   const styles = useStyles();
@@ -39,6 +39,12 @@ export function Tiles({ insights: { completed, rate, milestonesFinished } }) {
 }
 
 const useStyles = themedStyles((colours) => ({
-  tile: { flexGrow: 1, padding: space.m, borderRadius: radius.m, backgroundColor: colours.surface },
+  tile: {
+    flexGrow: 1,
+    paddingVertical: space.m,
+    paddingHorizontal: 9,
+    borderRadius: radius.m,
+    backgroundColor: colours.surface,
+  },
   figure: { fontSize: 22 },
 }));

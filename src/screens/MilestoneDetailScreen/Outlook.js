@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { forecastOf, paceNeeded, planOf } from '../../../core/outlook';
+import { directionOf } from '../../../core/progress';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
@@ -13,13 +14,16 @@ import { selectMarksOf } from '../../redux/selectors/days';
 import { selectActionsOf } from '../../redux/selectors/plan';
 import { useMoveDeadline } from './useMoveDeadline';
 
-function planLines({ reaches, gap, targetDay }, unit, today) {
+function planLines({ reaches, gap, targetDay }, milestone, today) {
+  const { unit } = milestone;
   const day = targetDay && formatDay(targetDay, today);
   if (gap === 0) return [{ icon: 'calendar-check', text: t('outlook.planEnough', { day }) }];
   return [
     {
       icon: 'calendar-check',
-      text: t('outlook.planShort', { reaches: formatAmount(reaches, unit) }),
+      text: t(directionOf(milestone) > 0 ? 'outlook.planShort' : 'outlook.planShortDown', {
+        reaches: formatAmount(reaches, unit),
+      }),
     },
     {
       icon: 'lightbulb-outline',
@@ -39,7 +43,7 @@ export function Outlook({ view: { milestone, standing }, history, today }) {
   const forecast =
     history && forecastOf({ milestone, standing, base: history.forecastBase, today });
   const lines = [
-    ...(plan ? planLines(plan, milestone.unit, today) : []),
+    ...(plan ? planLines(plan, milestone, today) : []),
     pace && {
       icon: 'speedometer',
       text: t('outlook.pace', { pace: describePace(pace, milestone.unit) }),

@@ -4,7 +4,7 @@ import { VictoryLine } from 'victory-native/lib/components/victory-line';
 import { Area } from 'victory-native/lib/components/victory-primitives/area';
 import { Curve } from 'victory-native/lib/components/victory-primitives/curve';
 import { chartOf } from '../../../core/chart';
-import { dayNumber } from '../../../core/days';
+import { dayNumber, earliest } from '../../../core/days';
 import { ChartFrame, Group, Shape } from '../../components/ChartFrame';
 import { t } from '../../i18n';
 import { describeValues } from '../../i18n/describe';
@@ -46,10 +46,12 @@ export function ProgressChart({
   const points = pointsOf(line);
 
   const domain = { x: [dayNumber(first), endOf(last)], y: [low, high] };
-  const todayShare = (endOf(today) - domain.x[0]) / (domain.x[1] - domain.x[0]);
+  const inner = earliest(today, milestone.deadline);
+  const innerShare = (endOf(inner) - domain.x[0]) / (domain.x[1] - domain.x[0]);
   const xTicks = [
     { value: domain.x[0], label: formatNearDay(first, today), anchor: 'start' },
-    todayShare > 0.36 && todayShare < 0.64 && { value: endOf(today), label: t('days.today') },
+    innerShare > 0.36 &&
+      innerShare < 0.7 && { value: endOf(inner), label: formatNearDay(inner, today) },
     { value: domain.x[1], label: formatNearDay(last, today), anchor: 'end' },
   ].filter(Boolean);
   const yTicks = spacedOut(

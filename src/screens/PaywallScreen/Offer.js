@@ -1,22 +1,22 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { FieldMessage } from '../../components/form/FieldMessage';
 import { layout } from '../../components/layout';
-import { RadioRows } from '../../components/RadioRows';
 import { Text } from '../../components/Text';
 import { useAttempt } from '../../components/useAttempt';
 import { t } from '../../i18n';
 import { describeFailure } from '../../i18n/describe';
 import { queries } from '../../redux/queries';
-import { purchase, restorePurchase } from '../../redux/thunks/subscription';
+import { purchase, refreshEntitlement, restorePurchase } from '../../redux/thunks/subscription';
+import { PlanCards } from './PlanCards';
 
 const OUTCOME_KEYS = {
   pending: 'failures.purchase_pending',
-  unposted: 'paywall.unposted',
   nothing: 'paywall.nothingToRestore',
 };
 
@@ -31,6 +31,7 @@ export function Offer({ isLapsed }) {
     refetch,
   } = queries.usePlansQuery(undefined, { refetchOnMountOrArgChange: true });
   const { attempt, busy, message } = useAttempt('purchase');
+  const isWaiting = useSelector((state) => state.session.isReceiptWaiting);
   const [plan, setPlan] = useState('monthly');
   const offer = offers?.find((candidate) => candidate.plan === plan);
   const days = offer?.trialDays;
@@ -41,6 +42,17 @@ export function Offer({ isLapsed }) {
       return key && t(key);
     });
 
+  if (isWaiting) {
+    const retry = { label: t('common.retry'), busy, onPress: () => ask(refreshEntitlement()) };
+    return (
+      <EmptyState
+        icon="cloud-clock-outline"
+        title={t('paywall.thanks')}
+        body={t('paywall.unposted')}
+        action={retry}
+      />
+    );
+  }
   return (
     <View style={layout.stack}>
       <Text role="heading" aria-level={2} variant="figure">
@@ -59,7 +71,7 @@ export function Offer({ isLapsed }) {
       )}
       {offer && (
         <>
-          <RadioRows
+          <PlanCards
             label={t('paywall.plans')}
             options={offers.map((each) => ({
               value: each.plan,

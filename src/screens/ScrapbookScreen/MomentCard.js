@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
-import { PHOTO_ASPECT } from '../../../core/photos';
 import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { Photo } from '../../components/photos/Photo';
@@ -67,7 +66,7 @@ export const MomentCard = memo(function MomentCard({ moment }) {
 });
 
 const styles = StyleSheet.create({
-  photo: { aspectRatio: PHOTO_ASPECT },
+  photo: { aspectRatio: 1 },
   words: { padding: space.l, gap: space.xs },
   link: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingTop: space.xs },
 });

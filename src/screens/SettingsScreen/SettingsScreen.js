@@ -1,5 +1,6 @@
 import { ScrollView } from 'react-native';
 import { AccountRows } from '../../components/AccountRows';
+import { ExportRow } from '../../components/ExportRow';
 import { layout } from '../../components/layout';
 import { LegalLinks } from '../../components/LegalLinks';
 import { Screen } from '../../components/Screen';
@@ -8,7 +9,6 @@ import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { useServices } from '../../services/context';
 import { DayStartRow } from './DayStartRow';
-import { ExportRow } from './ExportRow';
 import { RemindersRow } from './RemindersRow';
 import { SubscriptionRows } from './SubscriptionRows';
 import { SyncRows } from './SyncRows';

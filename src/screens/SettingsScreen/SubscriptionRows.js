@@ -28,10 +28,10 @@ export function SubscriptionRows() {
         title={joinDetails(t('settings.subscription'), t(`paywall.${entitlement.plan}`))}
         detail={t(`settings.status.${isRunning ? entitlement.status : 'expired'}`, { day })}
       />
-      {willRenew(entitlement) && (
+      {(isRunning || willRenew(entitlement)) && (
         <Row
-          icon="close-circle-outline"
-          title={t('settings.cancel')}
+          icon="open-in-new"
+          title={t(willRenew(entitlement) ? 'settings.cancel' : 'settings.resume')}
           detail={t('settings.cancelHint')}
           onPress={() => dispatch(manageSubscription()).catch(showFailure)}
         />

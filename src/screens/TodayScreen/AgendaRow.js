@@ -10,7 +10,7 @@ import { MilestoneRing } from '../../components/milestones/MilestoneRing';
 import { Tappable } from '../../components/Tappable';
 import { t } from '../../i18n';
 import { describeEffect } from '../../i18n/describe';
-import { formatPercent, joinDetails } from '../../i18n/format';
+import { briefly, formatPercent, joinDetails } from '../../i18n/format';
 import { selectCompletion, selectTimesDoneInWeek } from '../../redux/selectors/days';
 import { selectAction, selectMilestoneView } from '../../redux/selectors/plan';
 import { TARGET } from '../../theme/tokens';
@@ -38,16 +38,22 @@ export const AgendaRow = memo(function AgendaRow({ actionId, day, today }) {
 
   const { action, completion, count, done, milestone, vision, percent } = row;
   const otherDay = day === today ? undefined : day;
+  // Unticking would take an earlier day's row, and its amount, out of sight.
+  const isAmountToCorrect = day < today && action.asksAmount;
   const effect = describeEffect(action, milestone, completion);
 
   return (
     <ActionRow
       action={action}
       colour={vision.colour}
-      detail={joinDetails(milestone.title, effect, count && t('action.weekCount', { done, count }))}
+      detail={joinDetails(
+        briefly(milestone.title),
+        effect,
+        count && t('action.weekCount', { done, count }),
+      )}
       done={Boolean(completion)}
       disabled={day > today}
-      onPress={() => tick(action, otherDay)}
+      onPress={isAmountToCorrect ? undefined : () => tick(action, otherDay)}
       menu={<ActionMenu action={action} day={otherDay} completion={completion} />}
     >
       <Tappable

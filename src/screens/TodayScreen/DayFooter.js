@@ -13,11 +13,12 @@ import { bringBackAction } from '../../redux/thunks/ticks';
 import { space } from '../../theme/tokens';
 
 function AllDone() {
+  const isRestDay = useSelector((state) => selectAgenda(state).done.length === 0);
   if (!useSelector((state) => selectAgenda(state).allDone)) return null;
   return (
     <View style={styles.allDone}>
-      <Icon name="check-all" size={20} />
-      <Text tone="quiet">{t('today.allDone')}</Text>
+      <Icon name={isRestDay ? 'leaf' : 'check-all'} size={20} />
+      <Text tone="quiet">{t(isRestDay ? 'today.restDay' : 'today.allDone')}</Text>
     </View>
   );
 }

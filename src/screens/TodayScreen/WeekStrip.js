@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useDispatch } from 'react-redux';
-import { addDays, daysOfWeek, weekOf } from '../../../core/days';
+import { daysOfWeek, weekOf } from '../../../core/days';
 import { BarButton } from '../../components/Screen';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { formatNamedDay, formatNumber, formatWeekday } from '../../i18n/format';
 import { showDay } from '../../redux/thunks/calendar';
-import { radius, space } from '../../theme/tokens';
+import { radius, space, TARGET } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useColours';
 
 const SWIPE_DISTANCE = 30;
@@ -33,10 +33,9 @@ function DayButton({ day, weekday, isShown, isToday, onPress }) {
   );
 }
 
-export function WeekStrip({ day: shownDay, today }) {
+export function WeekStrip({ day: shownDay, today, hasArrows, turnWeek }) {
   const styles = useStyles();
   const dispatch = useDispatch();
-  const turnWeek = (step) => dispatch(showDay(addDays(shownDay, 7 * step)));
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
@@ -44,12 +43,14 @@ export function WeekStrip({ day: shownDay, today }) {
 
   return (
     <View style={styles.strip}>
-      <BarButton
-        icon="chevron-left"
-        label={t('today.previousWeek')}
-        onPress={() => turnWeek(-1)}
-        style={styles.turn}
-      />
+      {hasArrows && (
+        <BarButton
+          icon="chevron-left"
+          label={t('today.previousWeek')}
+          onPress={() => turnWeek(-1)}
+          style={styles.turn}
+        />
+      )}
       <GestureDetector gesture={swipe}>
         <View role="radiogroup" collapsable={false} style={styles.days}>
           {daysOfWeek(weekOf(shownDay)).map((day, index) => (
@@ -64,20 +65,22 @@ export function WeekStrip({ day: shownDay, today }) {
           ))}
         </View>
       </GestureDetector>
-      <BarButton
-        icon="chevron-right"
-        label={t('today.nextWeek')}
-        onPress={() => turnWeek(1)}
-        style={styles.turn}
-      />
+      {hasArrows && (
+        <BarButton
+          icon="chevron-right"
+          label={t('today.nextWeek')}
+          onPress={() => turnWeek(1)}
+          style={styles.turn}
+        />
+      )}
     </View>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
   strip: { flexDirection: 'row', paddingBottom: space.s },
-  turn: { width: 36 },
-  days: { flex: 1, flexDirection: 'row' },
+  turn: { flexShrink: 1 },
+  days: { flexGrow: 1, flexBasis: 7 * TARGET, flexDirection: 'row' },
   day: {
     flex: 1,
     alignItems: 'center',

@@ -50,7 +50,7 @@ function VisionDetail({ vision }) {
         <Card style={layout.row}>
           <VisionRing vision={vision} size={76} />
           <View style={layout.fill}>
-            <Text>{vision.statement || vision.title}</Text>
+            <Text>{vision.statement || t('visions.overall')}</Text>
             <Text variant="detail" tone="quiet">
               {milestoneCount}
             </Text>

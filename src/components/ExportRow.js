@@ -1,17 +1,18 @@
 import { ActivityIndicator } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
-import { FieldMessage } from '../../components/form/FieldMessage';
-import { Row } from '../../components/Row';
-import { useAttempt } from '../../components/useAttempt';
-import { t } from '../../i18n';
-import { exportData } from '../../redux/thunks/exportData';
+import { t } from '../i18n';
+import { exportData } from '../redux/thunks/exportData';
+import { FieldMessage } from './form/FieldMessage';
+import { Row } from './Row';
+import { useAttempt } from './useAttempt';
 
-export function ExportRow() {
+export function ExportRow({ flush }) {
   const dispatch = useDispatch();
   const { attempt, busy, message } = useAttempt('notExported');
   return (
     <>
       <Row
+        flush={flush}
         icon="export-variant"
         title={t('settings.export')}
         detail={t('settings.exportHint')}
