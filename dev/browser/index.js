@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { useWindowDimensions } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../../App';
 import { Panel } from './Panel';
 import { services } from './services';
@@ -7,6 +8,9 @@ import './stage.css';
 import { switches } from './switches';
 
 const PANEL_FROM_WIDTH = 760;
+
+// On by default on a phone. It takes screens that are out of sight out of the keyboard's way.
+enableScreens();
 
 // For the browser tests, which run at phone width and so have no panel.
 window.furlong = { switches, reminders: services.reminders, push: services.push };

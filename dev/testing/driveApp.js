@@ -32,9 +32,9 @@ export function driveApp(page, url) {
 
     async open(name) {
       await page.goto(`${url}/?user=${name}`);
-      await button(/Sign in/).waitFor();
+      await button(/Google/).waitFor();
     },
-    signIn: () => app.tap(/Sign in/),
+    signIn: () => app.tap(/Google/),
 
     async fill(values) {
       for (const [name, value] of Object.entries(values)) await app.field(name).fill(value);
@@ -50,6 +50,12 @@ export function driveApp(page, url) {
     async fromScreenMenu(item) {
       await app.tap('More options');
       await app.tap(item);
+    },
+    async addPhotos(...buffers) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap('Add photo')]);
+      await chooser.setFiles(
+        buffers.map((buffer) => ({ name: 'picture.jpg', mimeType: 'image/jpeg', buffer })),
+      );
     },
     openMilestone: (title) => app.item(`Open ${title}`).first().click(),
     rowTitles: () =>
