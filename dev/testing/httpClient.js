@@ -1,23 +1,22 @@
 import { randomUUID } from 'node:crypto';
+import { FormData, request as send } from 'undici';
 import { MAX_PUSH_RECORDS } from '../../core/merge.js';
 
-/** Gives `request(method, path, body)`, which resolves to `{status, headers, body}` whatever the status. */
+/**
+ * Gives `request(method, path, body)`, which resolves to `{status, headers, body}` whatever the
+ * status. It avoids `fetch`, which under load costs more than the server does.
+ */
 export function requestsTo(url, token) {
-  return async (method, path, body, headers) => {
+  return async (method, path, body, extraHeaders) => {
     const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(url + path, {
+    const reply = await send(url + path, {
       method,
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(isJson && { 'content-type': 'application/json' }),
-        ...headers,
-      },
+      headers: { ...(token && { authorization: `Bearer ${token}` }), ...(isJson && { 'content-type': 'application/json' }), ...extraHeaders },
       body: isJson && typeof body !== 'string' ? JSON.stringify(body) : body,
     });
-    const read = response.headers.get('content-type')?.includes('json')
-      ? response.json()
-      : response.arrayBuffer().then(Buffer.from);
-    return { status: response.status, headers: response.headers, body: await read };
+    const headers = new Map(Object.entries(reply.headers));
+    const read = headers.get('content-type')?.includes('json') ? reply.body.json() : reply.body.arrayBuffer().then(Buffer.from);
+    return { status: reply.statusCode, headers, body: await read };
   };
 }
 
