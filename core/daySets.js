@@ -15,3 +15,9 @@ export function forEachDayNumber(blocks, visit) {
     }
   }
 }
+
+export function firstDayNumber(blocks) {
+  // Whole-number keys come in rising order, and `bits & -bits` is the lowest bit that is set.
+  const block = Object.keys(blocks).find((key) => blocks[key] !== 0);
+  return block ? block * BLOCK_DAYS + Math.log2(blocks[block] & -blocks[block]) : Infinity;
+}

@@ -52,7 +52,10 @@ export const daysBetween = (from, to) => dayNumber(to) - dayNumber(from);
 
 /** Both ends are included. */
 export function daysFrom(first, last) {
-  return Array.from({ length: daysBetween(first, last) + 1 }, (_, index) => addDays(first, index));
+  const start = dayNumber(first);
+  return Array.from({ length: dayNumber(last) - start + 1 }, (_, index) =>
+    dayOfNumber(start + index),
+  );
 }
 
 export const earliest = (...days) => days.reduce((a, b) => (b < a ? b : a));

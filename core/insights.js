@@ -9,7 +9,7 @@ import {
   monthOf,
   weekOf,
 } from './days.js';
-import { forEachDayNumber } from './daySets.js';
+import { firstDayNumber, forEachDayNumber } from './daySets.js';
 import { habitRate } from './habitRate.js';
 
 export const WINDOWS = ['week', 'month', 'allTime'];
@@ -20,20 +20,48 @@ export function boundsOf(window, today) {
   if (window === 'month')
     return { first: monthOf(today), last: addDays(addMonths(monthOf(today), 1), -1) };
   // A tick made before a flight west can be dated up to two days ahead.
-  return { first: null, last: addDays(today, 2) };
+  return { last: addDays(today, 2) };
 }
 
 function firstDayWithHistory(history, habits, today) {
-  let first = dayNumber(earliest(today, ...habits.map((habit) => habit.startDate)));
-  for (const { days } of history)
-    forEachDayNumber(days, (number) => (first = Math.min(first, number)));
-  return dayOfNumber(first);
+  const firstMarked = history.reduce(
+    (first, { days }) => Math.min(first, firstDayNumber(days)),
+    dayNumber(today),
+  );
+  return earliest(dayOfNumber(firstMarked), ...habits.map((habit) => habit.startDate));
 }
 
-function weeksIn(days) {
-  return Array.from({ length: Math.ceil(days.length / 7) }, (_, week) =>
-    days.slice(7 * week, 7 * week + 7),
-  );
+/** How many of the sets hold each of `days`. */
+function tally(sets, days) {
+  const origin = dayNumber(days[0]);
+  const counts = new Uint16Array(days.length);
+  for (const set of sets) forEachDayNumber(set.days, (number) => (counts[number - origin] += 1));
+  return counts;
+}
+
+function barsOf(completions, days, { first, today, byMonth }) {
+  const counts = tally(completions, days);
+  const bars = new Map();
+  days.forEach((day, place) => {
+    if (day < first || (byMonth && day > today && !counts[place])) return;
+    const bar = byMonth ? monthOf(day) : day;
+    bars.set(bar, (bars.get(bar) ?? 0) + counts[place]);
+  });
+  return [...bars].map(([day, count]) => ({ day, count }));
+}
+
+function weeksSoFar(days, today) {
+  const weeks = [];
+  days
+    .filter((day) => day <= today)
+    .forEach((day, place) => (weeks[Math.floor(place / 7)] ??= []).push({ day, place }));
+  return weeks;
+}
+
+function setsByAction(sets) {
+  const byAction = {};
+  for (const set of sets) (byAction[set.actionId] ??= []).push(set);
+  return (action) => byAction[action.id] ?? [];
 }
 
 /**
@@ -45,58 +73,42 @@ export function insightsFor({ window, today, history, plan }) {
   const { visions, milestones, actions, standings } = plan;
   const isAllTime = window === 'allTime';
   const milestoneCounts = (milestone) =>
-    milestone && (isAllTime || !isBenched(milestone, visions[milestone.visionId]));
+    isAllTime || !isBenched(milestone, visions[milestone.visionId]);
   const actionCounts = (action) => isAllTime || !action || !isBenched(...lineageOf(action, plan));
+
   const habits = Object.values(actions).filter(
     (action) => action.kind === 'habit' && actionCounts(action),
   );
-
-  const { last, ...bounds } = boundsOf(window, today);
-  const first = bounds.first ?? firstDayWithHistory(history, habits, today);
-  const days = daysFrom(weekOf(first), last);
-  const origin = dayNumber(days[0]);
-
-  const completedByDay = days.map(() => 0);
-  const marks = new Map(
-    habits.map((habit) => [habit.id, { completion: new Set(), skip: new Set() }]),
+  const completions = history.filter(
+    (set) => set.type === 'completion' && set.milestoneId in milestones,
   );
-  for (const { type, actionId, milestoneId, days: packed } of history) {
-    if (type === 'completion' && !milestones[milestoneId]) continue;
-    const counts = milestoneCounts(milestones[milestoneId]) && actionCounts(actions[actionId]);
-    const marked = marks.get(actionId)?.[type];
-    forEachDayNumber(packed, (number) => {
-      const day = days[number - origin];
-      if (day && counts) completedByDay[number - origin] += 1;
-      marked?.add(day);
-    });
-  }
+  const counted = completions.filter(
+    (set) => milestoneCounts(milestones[set.milestoneId]) && actionCounts(actions[set.actionId]),
+  );
 
-  const bars = new Map();
-  days.forEach((day, index) => {
-    if (day < first || (isAllTime && day > today && !completedByDay[index])) return;
-    const bar = isAllTime ? monthOf(day) : day;
-    bars.set(bar, (bars.get(bar) ?? 0) + completedByDay[index]);
-  });
+  const { first = firstDayWithHistory(completions, habits, today), last } = boundsOf(window, today);
+  const days = daysFrom(weekOf(first), last);
+  const bars = barsOf(counted, days, { first, today, byMonth: isAllTime });
 
-  const histories = habits.map((habit) => {
-    const { completion, skip } = marks.get(habit.id);
-    return {
-      habit,
-      benchPeriods: benchPeriodsOf(...lineageOf(habit, plan)),
-      isDone: (day) => completion.has(day),
-      isSkipped: (day) => skip.has(day),
-    };
-  });
+  const completionsOf = setsByAction(completions);
+  const skipsOf = setsByAction(history.filter((set) => set.type === 'skip'));
+  const histories = habits.map((habit) => ({
+    habit,
+    benchPeriods: benchPeriodsOf(...lineageOf(habit, plan)),
+    done: tally(completionsOf(habit), days),
+    skipped: tally(skipsOf(habit), days),
+  }));
+
   const finishedInWindow = ({ id }) => {
     const day = standings[id]?.achieved?.on;
     return day && (isAllTime || (day >= first && day <= last));
   };
 
   return {
-    completed: [...bars.values()].reduce((sum, count) => sum + count, 0),
-    rate: habitRate(histories, weeksIn(days.filter((day) => day <= today)), first),
+    completed: bars.reduce((sum, { count }) => sum + count, 0),
+    rate: habitRate(histories, weeksSoFar(days, today), first),
     milestonesFinished: Object.values(milestones).filter(milestoneCounts).filter(finishedInWindow)
       .length,
-    bars: [...bars].map(([day, count]) => ({ day, count })),
+    bars,
   };
 }

@@ -8,11 +8,14 @@ const START = '0.start';
 const tokenOf = (seq) =>
   `(SELECT token::text FROM pushes WHERE user_id = $1 AND last_seq >= ${seq} ORDER BY last_seq LIMIT 1)`;
 
-// One statement, so that the page and its cursor come from one snapshot.
+// One statement, so that the page and its cursor come from one snapshot. A page is a range of
+// numbers, not a LIMIT, for which the planner may sort the whole account.
 const PAGE = `
-  WITH next AS (
+  WITH first AS (
+    SELECT seq FROM records WHERE user_id = $1 AND seq > $2 ORDER BY seq LIMIT 1
+  ), next AS (
     SELECT seq, body, sum(octet_length(body)) OVER (ORDER BY seq ROWS UNBOUNDED PRECEDING) AS bytes
-    FROM (SELECT seq, body FROM records WHERE user_id = $1 AND seq > $2 ORDER BY seq LIMIT ${PAGE_RECORDS}) AS rows
+    FROM records WHERE user_id = $1 AND seq > $2 AND seq < (TABLE first) + ${PAGE_RECORDS}
   ), page AS (
     SELECT string_agg(body, ',') AS changes, max(seq) AS seq FROM next WHERE bytes <= ${PAGE_BYTES}
   )
