@@ -1,5 +1,5 @@
 import { validate as isUuid } from 'uuid';
-import { number, string } from 'yup';
+import { number, setLocale, string } from 'yup';
 import { isAmount } from './amounts.js';
 import { isDay } from './days.js';
 import { photoIdIn } from './photos.js';
@@ -7,6 +7,9 @@ import { lengthOf, storable } from './text.js';
 
 // The kinds of field that records are made of. Each rule has a name, by which an editor finds its
 // own wording, and a message, which the server gives when it refuses a record.
+
+// yup's own message prints the value, which can be huge, deeply nested, or a user's text.
+setLocale({ mixed: { notType: '${path} must be of type ${type}' } });
 
 export const rule = (name, message, test, params) => ({
   name,

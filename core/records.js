@@ -154,6 +154,8 @@ export const PARENT_TYPE = {
   entry: 'milestone',
 };
 
+export const PARENT_TYPES = [...new Set(Object.values(PARENT_TYPE))];
+
 export function parentIdOf(record) {
   const parentType = PARENT_TYPE[record.type];
   return (parentType && record[`${parentType}Id`]) ?? null;

@@ -1,12 +1,13 @@
 import { json, Router } from 'express';
-import { object, string } from 'yup';
+import { object } from 'yup';
+import { requiredText } from '../../core/fields.js';
 import { tidyLine } from '../../core/text.js';
 import { findOrCreateUser } from '../account/users.js';
 import { findEntitlementRow } from '../entitlement/entitlements.js';
 import { ApiError, bodyOf, notSignedIn } from '../errors.js';
 import { endSession, resumeSession, startSession } from './sessions.js';
 
-const SIGN_IN = object({ idToken: string().required() });
+const SIGN_IN = object({ idToken: requiredText(8192) });
 
 const bearerOf = (req) => req.get('authorization')?.match(/^Bearer (\S+)$/i)?.[1];
 

@@ -129,21 +129,34 @@ test('an old receipt doesn’t displace a running subscription', async () => {
   assert.equal(await redeem(user, buy({ status: 2 })), 'active');
 });
 
-test('stale knowledge is checked again, and Apple’s silence renews nobody for ever', async () => {
-  const cases = [
-    [7, { status: 5 }, 'expired'],
-    [-1, { isAway: true }, 'active'],
-    [-4, { isAway: true }, 'expired'],
-  ];
-  for (const [daysLeft, change, expected] of cases) {
+async function statusOnceStale(user, subscription, change) {
+  Object.assign(subscription, change);
+  await db.query("UPDATE entitlements SET checked_at = now() - interval '2 days'");
+  return statusOf(user);
+}
+
+test('what is known is checked again once it is stale', async () => {
+  const [user, subscription] = [await newUser(), buy()];
+  await redeem(user, subscription);
+  subscription.status = 5;
+  assert.deepEqual(
+    [await statusOf(user), await statusOnceStale(user, subscription)],
+    ['active', 'expired'],
+  );
+});
+
+test('Apple’s silence neither renews a subscriber for ever, nor locks one out for good', async () => {
+  for (const [daysSinceEnd, whileSilent] of [
+    [1, 'active'],
+    [90, 'expired'],
+  ]) {
     const [user, subscription] = [
       await newUser(),
-      buy({ expiresDate: Date.now() + daysLeft * DAY_MS }),
+      buy({ expiresDate: Date.now() - daysSinceEnd * DAY_MS }),
     ];
     await redeem(user, subscription);
-    Object.assign(subscription, change);
-    assert.equal(await statusOf(user), 'active');
-    await db.query("UPDATE entitlements SET checked_at = now() - interval '2 days'");
-    assert.equal(await statusOf(user), expected);
+    assert.equal(await statusOnceStale(user, subscription, { isAway: true }), whileSilent);
+    subscription.transaction.expiresDate = Date.now() + DAY_MS;
+    assert.equal(await statusOnceStale(user, subscription, { isAway: false }), 'active');
   }
 });

@@ -13,10 +13,10 @@ export async function saveEntitlement(sql, userId, { store, subscriptionId, term
   return rows[0];
 }
 
-export const noteCheck = (sql, row) =>
+export const noteCheck = (sql, row, terms) =>
   sql.query(
-    'UPDATE entitlements SET terms = $3, checked_at = now() WHERE user_id = $1 AND subscription_id = $2',
-    [row.user_id, row.subscription_id, row.terms],
+    'UPDATE entitlements SET terms = coalesce($3, terms), checked_at = now() WHERE user_id = $1 AND subscription_id = $2',
+    [row.user_id, row.subscription_id, terms],
   );
 
 export const retireSubscription = (sql, store, subscriptionId) =>

@@ -1,9 +1,10 @@
 import { json, Router } from 'express';
-import { object, string } from 'yup';
+import { object } from 'yup';
+import { requiredText } from '../../core/fields.js';
 import { mayEdit } from '../../core/entitlement.js';
 import { ApiError, bodyOf } from '../errors.js';
 
-const RECEIPT = object({ store: string().required(), receipt: string().required() });
+const RECEIPT = object({ store: requiredText(20), receipt: requiredText(20_000) });
 
 export const requireEntitlement =
   ({ subscriptions }) =>

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../core/days.js';
-import { mayEdit, OFFLINE_GRACE_MS } from '../../core/entitlement.js';
+import { mayEdit, OFFLINE_GRACE_MS, willRenew } from '../../core/entitlement.js';
 import { isId } from '../../core/fields.js';
 import { findUser, lockUser } from '../account/users.js';
 import { ApiError } from '../errors.js';
@@ -19,12 +19,6 @@ const RECHECK_ENDED_MS = 10 * 60_000;
 // Play's tokens stop working then, and a returning subscriber brings a new receipt.
 const FORGOTTEN_AFTER_MS = 60 * DAY_MS;
 
-const present = ({ store, subscription_id, terms }) => ({
-  ...terms,
-  store,
-  subscriptionId: subscription_id,
-});
-
 const sincePeriodEnd = ({ terms }) => Date.now() - Date.parse(terms.periodEndsAt);
 
 function isStale(row) {
@@ -32,10 +26,12 @@ function isStale(row) {
   return Date.now() - row.checked_at > (sincePeriodEnd(row) >= 0 ? RECHECK_ENDED_MS : DAY_MS);
 }
 
-/** A store's silence doesn't lock a subscriber out, but nor does it renew them for ever. */
-function unconfirmedTerms(row) {
-  const isOverdue = row.terms.status !== 'past_due' && sincePeriodEnd(row) > OFFLINE_GRACE_MS;
-  return isOverdue ? { ...row.terms, status: 'expired' } : row.terms;
+function present(row) {
+  // A store's silence doesn't lock a subscriber out, but nor does it renew them for ever. This is
+  // never stored, so the store is still asked.
+  const isUnconfirmed = row.terms.status !== 'past_due' && sincePeriodEnd(row) > OFFLINE_GRACE_MS;
+  const status = isUnconfirmed ? 'expired' : row.terms.status;
+  return { ...row.terms, status, store: row.store, subscriptionId: row.subscription_id };
 }
 
 const belongsElsewhere = () =>
@@ -49,9 +45,20 @@ export function createSubscriptions({ db, stores, jobs, logger }) {
       .get(row.store)
       ?.look(row.subscription_id)
       .catch((err) => logger.warn({ err }, 'store gave no answer'));
-    const checked = { ...row, terms: answer?.terms ?? unconfirmedTerms(row) };
-    await noteCheck(db, checked);
-    return present(checked);
+    await noteCheck(db, row, answer?.terms);
+    return present({ ...row, terms: answer?.terms ?? row.terms });
+  }
+
+  /**
+   * An old receipt must not displace a running subscription. Nor may any displace one that renews
+   * and that we would have to cancel with the account.
+   */
+  function staysHeld(held, { subscriptionId, replaces, terms }) {
+    if ([subscriptionId, replaces].includes(held.subscriptionId) || !mayEdit(held, Date.now()))
+      return false;
+    return (
+      !mayEdit(terms, Date.now()) || (willRenew(held) && Boolean(stores.get(held.store)?.cancel))
+    );
   }
 
   async function bind(sql, userId, subscription) {
@@ -64,9 +71,7 @@ export function createSubscriptions({ db, stores, jobs, logger }) {
 
     const held = await findEntitlementRow(sql, userId);
     const grants = mayEdit(terms, Date.now());
-    // An old receipt must not displace a subscription that is running.
-    if (!grants && held?.subscription_id !== subscriptionId && mayEdit(held?.terms, Date.now()))
-      return held;
+    if (held && staysHeld(present(held), subscription)) return held;
 
     if (grants && replaces) await retireSubscription(sql, store, replaces);
     if (grants && unacknowledged) await jobs.tellStore(sql, 'acknowledge', subscription);

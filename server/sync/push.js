@@ -1,12 +1,10 @@
 import { mergePush } from '../../core/merge.js';
 import { photoIdOf } from '../../core/photos.js';
-import { isLiving, PARENT_TYPE } from '../../core/records.js';
+import { isLiving, PARENT_TYPES } from '../../core/records.js';
 import { lockUser } from '../account/users.js';
 import { MAX_RECORDS } from '../limits.js';
 import { deleteUnreferencedPhotos } from '../photos/photos.js';
 import { buryDescendants, findRecords, saveRecords } from './records.js';
-
-const PARENT_TYPES = new Set(Object.values(PARENT_TYPE));
 
 /** Stores a push within the transaction `sql`, and gives what was refused. */
 export async function push(sql, userId, changes) {
@@ -20,7 +18,7 @@ export async function push(sql, userId, changes) {
   if (accepted.length > 0) await saveRecords(sql, userId, accepted, addedCount);
 
   const deletedParents = accepted.filter(
-    (record) => !isLiving(record) && PARENT_TYPES.has(record.type),
+    (record) => !isLiving(record) && PARENT_TYPES.includes(record.type),
   );
   const photoIds = orphans.map(photoIdOf).filter(Boolean);
   if (deletedParents.length > 0)

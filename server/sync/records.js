@@ -1,5 +1,5 @@
 import { photoIdOf } from '../../core/photos.js';
-import { isLiving, parentIdOf } from '../../core/records.js';
+import { isLiving, PARENT_TYPES, parentIdOf } from '../../core/records.js';
 
 // The statements of a push. Each runs under the user's row lock, so sequence numbers are committed
 // in the order that they are taken.
@@ -59,7 +59,7 @@ export async function buryDescendants(sql, userId, parents, now) {
        UNION
        SELECT child.* FROM family,
          LATERAL (SELECT id, type FROM records WHERE user_id = $1 AND parent_id = family.id OFFSET 0) AS child
-       WHERE family.type IN ('vision', 'milestone', 'action')
+       WHERE family.type = ANY ($5)
      ), descendants AS (
        SELECT id, row_number() OVER () AS place FROM family WHERE id <> ALL ($2)
      ), counter AS (
@@ -75,7 +75,7 @@ export async function buryDescendants(sql, userId, parents, now) {
      )
      SELECT photo_id FROM records JOIN family USING (id)
      WHERE user_id = $1 AND family.type = 'photo' AND photo_id IS NOT NULL`,
-    [userId, parents.map(({ id }) => id), parents.map(({ type }) => type), now],
+    [userId, parents.map(({ id }) => id), parents.map(({ type }) => type), now, PARENT_TYPES],
   );
   return rows.map((row) => row.photo_id);
 }

@@ -81,3 +81,16 @@ test('a lapsed user can pull and export, but not push', async () => {
   assert.equal((await user.living('moment')).length, 1);
   assert.equal((await user.request('GET', '/export')).body.moments.length, 1);
 });
+
+test('a deeply nested value is refused like any other of the wrong type', async () => {
+  const user = await signInOverHttp(url);
+  const nested = '['.repeat(20_000) + ']'.repeat(20_000);
+  const changes = [aMoment({ title: 'NESTED' }), aMoment()];
+  const { body } = await user.request(
+    'POST',
+    '/sync',
+    JSON.stringify({ changes }).replace('"NESTED"', nested),
+  );
+  assert.deepEqual(body.refused, [{ id: changes[0].id, reason: 'title must be of type string' }]);
+  assert.equal((await user.request('POST', '/auth/google', `{"idToken": ${nested}}`)).status, 400);
+});
