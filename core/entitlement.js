@@ -1,6 +1,5 @@
 import { DAY_MS } from './days.js';
 
-export const TRIAL_DAYS = 7;
 export const OFFLINE_GRACE_MS = 3 * DAY_MS;
 
 const isAhead = (timestamp, now) => Date.parse(timestamp) > now;

@@ -3,7 +3,7 @@ import { actionRow, milestoneRow, progressEntryRow, row, visionRow } from './exp
 import { compareEntries, movesProgress, openingStanding, standingAfter } from './progress.js';
 import { settingsFrom } from './settings.js';
 
-export const EXPORT_VERSION = 1;
+const EXPORT_VERSION = 1;
 
 async function collect(source, type, belongs = () => true) {
   const byId = {};

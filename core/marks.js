@@ -2,7 +2,7 @@
 
 const emptyMarks = () => ({ done: new Map(), skipped: new Map() });
 
-export const NO_MARKS = emptyMarks();
+const NO_MARKS = emptyMarks();
 
 /** Gives a function from an action's id to its marks. */
 export function indexMarks(completions, skips) {

@@ -141,8 +141,7 @@ export const FIELDS = {
   },
 };
 
-/** Parents come before their children. */
-export const RECORD_TYPES = Object.keys(FIELDS);
+const RECORD_TYPES = Object.keys(FIELDS);
 
 export const PARENT_TYPE = {
   photo: 'vision',

@@ -3,7 +3,7 @@ import { isDue } from './schedule.js';
 import { MAX_BREAK_DAYS } from './skips.js';
 
 // Android holds 50 pending notifications and iOS 64.
-export const MAX_REMINDERS = 48;
+const MAX_REMINDERS = 48;
 const HORIZON_DAYS = MAX_BREAK_DAYS + MAX_REMINDERS;
 
 /**

@@ -1,7 +1,7 @@
 import { addDays, daysBetween, daysOfWeek, latest, weekdayOf, weekOf } from './days.js';
 
 /** The rule in force on a day: a new one applies from the day that it was saved. */
-export function repeatOn(habit, day) {
+function repeatOn(habit, day) {
   return habit.pastRepeats?.find(({ until }) => day < until)?.repeat ?? habit.repeat;
 }
 

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../core/days.js';
-import { TRIAL_DAYS } from '../../core/entitlement.js';
+import { TRIAL_DAYS } from '../standIns/billing.js';
 import { invalidReceipt, termsOf } from '../../server/entitlement/storeCalls.js';
 
 /** Takes the ID token `dev:<name>` as the user `<name>`. */

@@ -1,5 +1,4 @@
-import { TRIAL_DAYS } from '../../core/entitlement.js';
-
+export const TRIAL_DAYS = 7;
 const PRICES = { monthly: '$3.99', yearly: '$29.99' };
 
 /** A store that gives each user one trial, and keeps its receipts in `storage`. `manage` cancels. */

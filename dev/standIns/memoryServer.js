@@ -70,7 +70,7 @@ export function createMemoryServer(options) {
 
   function accountOf(name) {
     if (!accounts.has(name)) {
-      const user = { id: v4(), displayName: name };
+      const user = { id: v4(), googleSub: name, displayName: name };
       accounts.set(name, {
         ...createMemoryAccount(options),
         user,

@@ -3,8 +3,8 @@ import { X509Certificate as ParsedCertificate } from '@peculiar/x509';
 import { compactVerify, decodeJwt, decodeProtectedHeader } from 'jose';
 import { invalidReceipt } from './storeCalls.js';
 
-export const LEAF_OID = '1.2.840.113635.100.6.11.1';
-export const INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';
+const LEAF_OID = '1.2.840.113635.100.6.11.1';
+const INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';
 const CLOCK_SLACK_MS = 60_000;
 
 const carries = (certificate, oid) =>

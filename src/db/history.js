@@ -54,8 +54,10 @@ export async function countFinishedTasks(sql, milestoneId) {
   ).count;
 }
 
-export const skipsOf = (sql, actionId) =>
-  selectRecords(sql, "living = 'skip' AND action_id = ?", [actionId]);
+export const skipsOf = (sql, actions) =>
+  selectRecords(sql, "living = 'skip' AND action_id IN (SELECT value FROM json_each(?))", [
+    JSON.stringify(actions.map(({ id }) => id)),
+  ]);
 
 export const findLiving = async (sql, id) =>
   (await selectRecords(sql, 'id = ? AND living IS NOT NULL', [id]))[0];

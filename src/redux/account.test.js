@@ -5,6 +5,7 @@ import { selectStage } from './selectors/stage';
 import { deleteAccount, signOut } from './thunks/account';
 import { exportData } from './thunks/exportData';
 import { deleteWithContents } from './thunks/items';
+import { refreshEntitlement } from './thunks/subscription';
 
 const { milestone, habit, records } = aGoal();
 
@@ -156,4 +157,29 @@ describe('the export', () => {
       days.flatMap(() => [null, null, 5]),
     );
   });
+});
+
+test('a deletion whose reply was lost is finished at the next sign-in', async () => {
+  const { account, device } = await startWith(records);
+  const [oldDatabase] = device.disk.keys();
+  device.offline = true;
+  await expect(device.dispatch(deleteAccount())).rejects.toBeDefined();
+  account.user = { ...account.user, id: aMoment().id };
+  await device.dispatch(signOut());
+  await device.signIn();
+  expect(device.disk.has(oldDatabase)).toBe(false);
+});
+
+test('a 403 that arrives after a renewal pauses nothing', async () => {
+  const { account, device } = await startWith(records);
+  await device.tick(habit);
+  account.entitlement = { status: 'expired' };
+  device.network = (send) =>
+    send().catch(async (refusal) => {
+      account.entitlement = { status: 'active', plan: 'yearly' };
+      await device.dispatch(refreshEntitlement());
+      throw refusal;
+    });
+  await device.sync();
+  expect([device.prompts, device.queueLength()]).toEqual([[], 0]);
 });

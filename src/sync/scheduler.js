@@ -11,6 +11,7 @@ const retryDelay = (failures) =>
 export function createScheduler(attempt) {
   let timer;
   let failures = 0;
+  let hasEdits = false;
   let stopped = false;
   let running = Promise.resolve();
   let waiting = null;
@@ -23,12 +24,11 @@ export function createScheduler(attempt) {
   async function run() {
     waiting = null;
     if (stopped) return;
-    runIn(WHILE_IDLE_MS);
-    const failedBefore = failures;
-    failures = 0;
-    if (await attempt()) return;
-    failures = failedBefore + 1;
-    runIn(retryDelay(failures));
+    clearTimeout(timer);
+    hasEdits = false;
+    failures = (await attempt()) ? 0 : failures + 1;
+    if (failures > 0) runIn(retryDelay(failures));
+    else runIn(hasEdits ? AFTER_EDIT_MS : WHILE_IDLE_MS);
   }
 
   /** A round under way may have missed the reason for this call, so one more follows it. */
@@ -39,7 +39,10 @@ export function createScheduler(attempt) {
 
   return {
     now,
-    soon: () => failures === 0 && runIn(AFTER_EDIT_MS),
+    soon() {
+      hasEdits = true;
+      if (failures === 0) runIn(AFTER_EDIT_MS);
+    },
     stop() {
       stopped = true;
       clearTimeout(timer);

@@ -269,3 +269,23 @@ test('sync follows an edit by itself, and backs off while it fails', async () =>
   await jest.advanceTimersByTimeAsync(5 * 60_000);
   expect(a.queueLength()).toBe(0);
 });
+
+test('a habit that moved keeps its break when its old milestone is deleted elsewhere', async () => {
+  const { a, b, syncBoth, onBoth } = await twoDevices();
+  await a.dispatch(takeBreak({ first: '2027-01-11', last: '2027-01-17' }));
+  await syncBoth();
+  await a.dispatch(moveHabit);
+  await b.dispatch(deleteWithContents(milestone));
+  await syncBoth(b);
+  expect(onBoth((device) => device.rows())).toEqual([[], []]);
+  expect(b.select(selectAction, habit.id).milestoneId).toBe(next.id);
+});
+
+test('saving an action that another device has just deleted states it again', async () => {
+  const { a, b, syncBoth } = await twoDevices();
+  await b.dispatch(deleteRecord(habit));
+  await syncBoth(b);
+  await a.dispatch(changeAction(habit, { title: 'Jog' }));
+  await syncBoth();
+  expect(b.rows()).toEqual(['Jog']);
+});

@@ -39,12 +39,8 @@ export const selectAgenda = createSelector(
 );
 
 /** Unbenched habits, and unbenched tasks that aren't done. */
-export const selectOpenActions = createSelector(
-  [selectActiveActions, selectMarksOf],
-  (actions, marksOf) =>
-    actions.filter(
-      (action) => action.kind === 'habit' || !completionFor(action, marksOf(action.id)),
-    ),
+const selectOpenActions = createSelector([selectActiveActions, selectMarksOf], (actions, marksOf) =>
+  actions.filter((action) => action.kind === 'habit' || !completionFor(action, marksOf(action.id))),
 );
 
 export const selectArrangement = createSelector([selectOpenActions], inGroups);

@@ -13,7 +13,7 @@ const givenId = (_, id) => id;
 
 export const selectVisions = (state) => state.records.vision;
 
-export const selectStandings = (state) => state.records.standings;
+const selectStandings = (state) => state.records.standings;
 
 export const selectMilestones = createSelector(
   [(state) => state.records.milestone, selectVisions],

@@ -11,18 +11,30 @@ import { reread } from './workingSet';
 
 const tokenKeyOf = (userId) => `token.${userId}`;
 
+const deletionKeyOf = (user) => `deleting.${user.googleSub}`;
+
+const removeCopyOf = (userId, { sqlite, files }) =>
+  Promise.allSettled([sqlite.remove(databaseNameOf(userId)), files.photosOf(userId).removeAll()]);
+
+/** A deletion whose reply was lost has gone through if the same person now has a new account. */
+async function finishDeletion(user, services) {
+  const deletedId = await services.storage.getItem(deletionKeyOf(user));
+  if (deletedId && deletedId !== user.id) await removeCopyOf(deletedId, services);
+  await services.storage.removeItem(deletionKeyOf(user));
+}
+
 /** Leaves the database and its queue on the device, for when this user returns. */
 const closeAccount =
   (notice) =>
   async (dispatch, getState, { current, secrets, reminders, images, files }) => {
     const { account } = current;
-    if (!account) return;
+    const { user } = getState().session;
     current.account = null;
-    account.stopWatchers?.();
-    account.api.disconnect();
+    account?.stopWatchers?.();
+    account?.api.disconnect();
     await Promise.allSettled([
-      account.db.close(),
-      secrets.remove(tokenKeyOf(account.userId)),
+      account?.db.close(),
+      user && secrets.remove(tokenKeyOf(user.id)),
       reminders.replaceAll([]),
       images.clearCache(),
       files.removeExports(),
@@ -58,17 +70,17 @@ export const openAccount =
     }
   };
 
-export const signIn =
-  () =>
-  async (dispatch, getState, { google, server, secrets, clock }) => {
-    const idToken = await google.requestIdToken();
-    if (!idToken) return;
-    const { token, user, entitlement } = await server.signIn(idToken);
-    await secrets.set(tokenKeyOf(user.id), token);
-    dispatch(queries.util.resetApiState());
-    dispatch(signedIn({ user, entitlement, confirmedAt: clock.now() }));
-    await dispatch(openAccount());
-  };
+export const signIn = () => async (dispatch, getState, services) => {
+  const { google, server, secrets, clock } = services;
+  const idToken = await google.requestIdToken();
+  if (!idToken) return;
+  const { token, user, entitlement } = await server.signIn(idToken);
+  await finishDeletion(user, services);
+  await secrets.set(tokenKeyOf(user.id), token);
+  dispatch(queries.util.resetApiState());
+  dispatch(signedIn({ user, entitlement, confirmedAt: clock.now() }));
+  await dispatch(openAccount());
+};
 
 export const signOut =
   () =>
@@ -76,15 +88,13 @@ export const signOut =
     // Signing out works offline too: the token leaves the device, and the session lapses unused.
     current.account?.api.endSession().catch(() => {});
     await dispatch(closeAccount());
-    dispatch(signedOut());
   };
 
-export const deleteAccount =
-  () =>
-  async (dispatch, getState, { current, sqlite }) => {
-    const { api, photos, userId } = current.account;
-    await api.deleteAccount();
-    await dispatch(closeAccount());
-    await Promise.all([sqlite.remove(databaseNameOf(userId)), photos.removeAll()]);
-    dispatch(signedOut('accountDeleted'));
-  };
+export const deleteAccount = () => async (dispatch, getState, services) => {
+  const { user } = getState().session;
+  await services.storage.setItem(deletionKeyOf(user), user.id);
+  await services.current.account.api.deleteAccount();
+  await dispatch(closeAccount('accountDeleted'));
+  await removeCopyOf(user.id, services);
+  await services.storage.removeItem(deletionKeyOf(user));
+};

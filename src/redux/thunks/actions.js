@@ -42,6 +42,9 @@ export const addAction = (id, fields) => async (dispatch) => {
   return undo;
 };
 
+/** For actions that move: if another device deletes their old milestone, the server buries their skips. */
+export const restateSkips = async (sql, actions) => (await skipsOf(sql, actions)).map(put);
+
 export const changeAction = (original, fields) =>
   edit(async ({ state, sql, today }) => {
     const stored = (await findLiving(sql, original.id)) ?? original;
@@ -49,10 +52,13 @@ export const changeAction = (original, fields) =>
     stillThere(selectMilestone(state, touched.milestoneId ?? stored.milestoneId));
     if (touched.milestoneId && (await isDoneTask(sql, stored)))
       throw new EditRefused('doneTaskStays');
-    return saveEdited(stored, {
-      ...touched,
-      ...(touched.repeat && withRepeat(stored, touched.repeat, today)),
-    });
+    return [
+      ...saveEdited(stored, {
+        ...touched,
+        ...(touched.repeat && withRepeat(stored, touched.repeat, today)),
+      }),
+      ...(touched.milestoneId ? await restateSkips(sql, [stored]) : []),
+    ];
   });
 
 export const deleteAction = (action) => async (dispatch) => {
@@ -62,7 +68,7 @@ export const deleteAction = (action) => async (dispatch) => {
       // A done task leaves its progress behind, so the target still adds up.
       if (!(await isDoneTask(sql, action))) offer = await targetOffer({ state, sql }, action, -1);
       // The server would bury the skips anyway. Removed here, they come back with Undo.
-      return [action, ...(await skipsOf(sql, action.id))].map(remove);
+      return [action, ...(await skipsOf(sql, [action]))].map(remove);
     }),
   );
   if (offer) dispatch(offer);

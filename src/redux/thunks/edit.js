@@ -44,7 +44,9 @@ export const edit =
       const milestoneId = Object.keys(standings).find(
         (id) => standings[id].achieved && !selectStanding(state, id)?.achieved,
       );
-      if (milestoneId) dispatch(prompted({ kind: 'achieved', milestoneId }));
+      // During a pull, it may be another device's entries that crossed the target.
+      if (milestoneId && !state.sync.hasUnshownPull)
+        dispatch(prompted({ kind: 'achieved', milestoneId }));
       return undo;
     });
   };

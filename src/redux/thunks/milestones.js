@@ -8,20 +8,21 @@ import {
   selectVision,
   selectVisionList,
 } from '../selectors/plan';
+import { restateSkips } from './actions';
 import { edit, stillThere } from './edit';
 
 /** With no `visionId`, a vision is made on the way. The habits of `takesHabitsOf` move to it. */
 export const addMilestone = (id, { visionTitle, ...fields }, takesHabitsOf) =>
-  edit(({ state, today, newId }) => {
+  edit(async ({ state, sql, today, newId }) => {
+    const habits = selectRunningHabitsOf(state, takesHabitsOf);
     const vision = fields.visionId
       ? stillThere(selectVision(state, fields.visionId))
       : { ...newVision(newId(), selectVisionList(state)), title: visionTitle };
     return [
       ...(fields.visionId ? [] : [put(vision)]),
       put({ type: 'milestone', id, startDate: today, ...fields, visionId: vision.id }),
-      ...selectRunningHabitsOf(state, takesHabitsOf).map((habit) =>
-        patch(habit, { milestoneId: id }),
-      ),
+      ...(await restateSkips(sql, habits)),
+      ...habits.map((habit) => patch(habit, { milestoneId: id })),
     ];
   });
 

@@ -39,6 +39,16 @@ function listenerFor(dispatch, getState, clock) {
   };
 }
 
+const pauseUnlessRenewed =
+  (refusedUnder) =>
+  async (dispatch, getState, { clock }) => {
+    await dispatch(refreshEntitlement());
+    const { entitlement } = getState().session;
+    if (entitlement !== refusedUnder && mayEdit(entitlement, clock.now())) return;
+    dispatch(pushesPaused(entitlement));
+    dispatch(prompted({ kind: 'subscription' }));
+  };
+
 /** One round of sync, for the scheduler. Resolves to whether it went through. */
 export const attemptSync =
   () =>
@@ -47,9 +57,11 @@ export const attemptSync =
     // A round can outlive its user's sign-out, and must not speak to the next user's store.
     const dispatch = (action) => current.account === account && anyDispatch(action);
 
+    const { entitlement } = getState().session;
+
     dispatch(syncStarted());
     try {
-      const mayPush = getState().sync.pausedUnder !== getState().session.entitlement;
+      const mayPush = getState().sync.pausedUnder !== entitlement;
       await synchronise({
         ...account,
         mayPush,
@@ -60,16 +72,7 @@ export const attemptSync =
       dispatch(syncEnded());
       return true;
     } catch (error) {
-      if (error.code === 'entitlement_required') {
-        const refusedUnder = getState().session.entitlement;
-        await dispatch(refreshEntitlement());
-        const { entitlement } = getState().session;
-        // A receipt that was waiting may just have put things right.
-        if (entitlement === refusedUnder || !mayEdit(entitlement, clock.now())) {
-          dispatch(pushesPaused(entitlement));
-          dispatch(prompted({ kind: 'subscription' }));
-        }
-      }
+      if (error.code === 'entitlement_required') await dispatch(pauseUnlessRenewed(entitlement));
       if (!error.reason && current.account === account) console.warn(error);
       dispatch(syncEnded(error.reason ?? 'unexpected'));
       return false;
