@@ -1,5 +1,4 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -8,15 +7,16 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Navigation } from './src/navigation/Navigation';
-import { createStore } from './src/redux/store';
 import { CrashScreen } from './src/screens/CrashScreen';
 import { ServicesContext } from './src/services/context';
 import { THEMES } from './src/theme/libraryThemes';
 import { ColoursContext } from './src/theme/useColours';
 
-/** `services` is all that the app knows of the device and the server. Each entry hands in its own. */
-export function App({ services }) {
-  const [store] = useState(() => createStore(services));
+/**
+ * `services` is all that the app knows of the device and the server. Each entry hands in its own,
+ * and makes the one `store`, since Android can mount this again without restarting JavaScript.
+ */
+export function App({ services, store }) {
   const { colours, paper, navigation } = THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
 
   return (

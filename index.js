@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { applicationId } from 'expo-application';
 import { Platform } from 'react-native';
 import { App } from './App';
+import { createStore } from './src/redux/store';
 import { billing } from './src/services/billing';
 import { createGoogleSignIn } from './src/services/google';
 import { createPhoneServices } from './src/services/phone';
@@ -17,4 +18,6 @@ const google = createGoogleSignIn({
 
 const services = { ...createPhoneServices(process.env.EXPO_PUBLIC_API_URL), google, billing, push };
 
-registerRootComponent(() => <App services={services} />);
+const store = createStore(services);
+
+registerRootComponent(() => <App services={services} store={store} />);

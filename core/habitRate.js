@@ -34,7 +34,7 @@ export function habitRate(histories, weeks, first) {
       for (const { day, place } of dueDaysIn(week, history)) {
         if (day < first) continue;
         tally.due += 1;
-        if (done[place]) tally.done += 1;
+        if (history.done[place]) tally.done += 1;
       }
     }
   }

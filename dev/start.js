@@ -5,6 +5,12 @@ const isPhone = process.argv[2] === 'phone';
 const PORT = process.env.PORT ?? '8081';
 const API_PORT = process.env.API_PORT ?? '3000';
 
+if (isPhone && !process.env.EXPO_PUBLIC_API_URL) {
+  console.error(
+    'Set EXPO_PUBLIC_API_URL and HOST to an address that the phone can reach: see docs/stores.md.',
+  );
+  process.exit(1);
+}
 await ensureDevDatabase();
 
 const app = {

@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { useWindowDimensions } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { App } from '../../App';
+import { createStore } from '../../src/redux/store';
 import { Panel } from './Panel';
 import { services } from './services';
 import './stage.css';
@@ -15,12 +16,12 @@ enableScreens();
 // For the browser tests, which run at phone width and so have no panel.
 window.furlong = { switches, reminders: services.reminders, push: services.push };
 
-function Stage() {
+function Stage({ store }) {
   const isWide = useWindowDimensions().width >= PANEL_FROM_WIDTH;
   return (
     <div className={isWide ? 'stage wide' : 'stage'}>
       <main className="phone">
-        <App services={services} />
+        <App services={services} store={store} />
       </main>
       {isWide && <Panel />}
     </div>
@@ -35,6 +36,7 @@ const notice = setTimeout(() => {
 
 navigator.locks.request('furlong', () => {
   clearTimeout(notice);
-  registerRootComponent(Stage);
+  const store = createStore(services);
+  registerRootComponent(() => <Stage store={store} />);
   return new Promise(() => {});
 });

@@ -1,5 +1,4 @@
 import { useRef } from 'react';
-import { FIRST_DAY, LAST_DAY } from '../../core/days';
 import { Button } from '../../src/components/Button';
 import { Sheet } from '../../src/components/sheets/Sheet';
 import { t } from '../../src/i18n';
@@ -38,8 +37,6 @@ function Picker({ title, value, onPick, onDismiss, ...inputProps }) {
 }
 
 export const pickers = {
-  DayPicker: ({ min = FIRST_DAY, max = LAST_DAY, ...props }) => (
-    <Picker type="date" min={min} max={max} {...props} />
-  ),
+  DayPicker: (props) => <Picker type="date" {...props} />,
   TimePicker: (props) => <Picker type="time" {...props} />,
 };

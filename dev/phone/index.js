@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from '../../App';
+import { createStore } from '../../src/redux/store';
 import { createPhoneServices } from '../../src/services/phone';
 import { createFakeBilling } from '../standIns/billing';
 import { signInAs } from '../standIns/google';
@@ -14,4 +15,6 @@ const services = {
   push: createFakePush(),
 };
 
-registerRootComponent(() => <App services={services} />);
+const store = createStore(services);
+
+registerRootComponent(() => <App services={services} store={store} />);

@@ -1,6 +1,6 @@
 import { DAY_MS } from '../../core/days.js';
-import { TRIAL_DAYS } from '../standIns/billing.js';
 import { invalidReceipt, termsOf } from '../../server/entitlement/storeCalls.js';
+import { TRIAL_DAYS } from '../standIns/billing.js';
 
 /** Takes the ID token `dev:<name>` as the user `<name>`. */
 export async function verifyDevToken(idToken) {

@@ -11,11 +11,17 @@ export function requestsTo(url, token) {
     const isJson = body !== undefined && !(body instanceof FormData);
     const reply = await send(url + path, {
       method,
-      headers: { ...(token && { authorization: `Bearer ${token}` }), ...(isJson && { 'content-type': 'application/json' }), ...extraHeaders },
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(isJson && { 'content-type': 'application/json' }),
+        ...extraHeaders,
+      },
       body: isJson && typeof body !== 'string' ? JSON.stringify(body) : body,
     });
     const headers = new Map(Object.entries(reply.headers));
-    const read = headers.get('content-type')?.includes('json') ? reply.body.json() : reply.body.arrayBuffer().then(Buffer.from);
+    const read = headers.get('content-type')?.includes('json')
+      ? reply.body.json()
+      : reply.body.arrayBuffer().then(Buffer.from);
     return { status: reply.statusCode, headers, body: await read };
   };
 }

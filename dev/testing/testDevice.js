@@ -81,7 +81,7 @@ function servicesOf(server, device) {
     push: device.push,
     reminders: device.reminders,
     photoPicker: { requestPermission: async () => true, pick: async () => ['picked'] },
-    images: { frame: async (uri) => async () => uri, clearCache: async () => {} },
+    images: { saveAsJpeg: async (uri) => uri, clearCache: async () => {} },
     files: {
       photosOf: () => photos,
       sizeOf: async () => 1,

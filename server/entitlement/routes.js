@@ -1,7 +1,7 @@
 import { json, Router } from 'express';
 import { object } from 'yup';
-import { requiredText } from '../../core/fields.js';
 import { mayEdit } from '../../core/entitlement.js';
+import { requiredText } from '../../core/fields.js';
 import { ApiError, bodyOf } from '../errors.js';
 
 const RECEIPT = object({ store: requiredText(20), receipt: requiredText(20_000) });

@@ -62,7 +62,7 @@ export function createSubscriptions({ db, stores, jobs, logger }) {
   }
 
   async function bind(sql, userId, subscription) {
-    const { store, subscriptionId, terms, replaces, unacknowledged } = subscription;
+    const { store, terms, replaces, unacknowledged } = subscription;
     await lockUser(sql, userId);
     // A buyer who has deleted their account can restore the subscription to a new one.
     const buyerId = terms.customerId;

@@ -4,11 +4,13 @@ import { themedStyles } from '../theme/useColours';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
-export function Banner({ icon, text, action, ...props }) {
+export function Banner({ icon, text, action, isNews }) {
   const styles = useStyles();
+  useAnnouncement(isNews && text);
   return (
-    <View style={styles.banner} {...props}>
+    <View style={styles.banner} role={isNews ? 'alert' : undefined}>
       <Icon name={icon} tone="primary" />
       <Text style={styles.text}>{text}</Text>
       {action && <Button kind="plain" {...action} />}

@@ -43,16 +43,6 @@ export function LoadFailed({ query }) {
   );
 }
 
-/** A quiet line in place of rows. */
-export function Aside({ children }) {
-  const styles = useStyles();
-  return (
-    <Text variant="detail" tone="quiet" centred style={styles.aside}>
-      {children}
-    </Text>
-  );
-}
-
 const useStyles = themedStyles((colours) => ({
   state: {
     flexGrow: 1,
@@ -71,5 +61,4 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.tint,
   },
   action: { marginTop: space.l },
-  aside: { padding: space.l },
 }));

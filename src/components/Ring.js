@@ -59,7 +59,13 @@ export function Ring({ title, percent, colour, size, achieved, benched }) {
     <View
       accessible
       role="progressbar"
-      aria-label={[title, achieved && t('milestone.achieved'), benched && t('common.benched')]
+      // Inside a button, VoiceOver reads the label and not the value.
+      aria-label={[
+        title,
+        formatPercent(percent),
+        achieved && t('milestone.achieved'),
+        benched && t('common.benched'),
+      ]
         .filter(Boolean)
         .join(', ')}
       aria-valuemin={0}

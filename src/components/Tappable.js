@@ -1,6 +1,9 @@
-import { Pressable } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 import { TARGET } from '../theme/tokens';
 import { themedStyles } from '../theme/useColours';
+
+// VoiceOver has no word for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Anything that can be tapped: big enough for a thumb, and visibly pressed. */
 export function Tappable({ role = 'button', style, ...props }) {
@@ -15,7 +18,7 @@ export function Tappable({ role = 'button', style, ...props }) {
 
   return (
     <Pressable
-      role={role}
+      role={role === 'tab' ? TAB_ROLE : role}
       onKeyDown={role === 'button' ? undefined : pressOnSpace}
       style={({ pressed }) => [styles.target, pressed && styles.pressed, style]}
       {...props}

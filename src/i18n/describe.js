@@ -1,6 +1,6 @@
 import { tickEffect } from '../../core/completions';
 import { daysBetween } from '../../core/days';
-import { isReading, toward } from '../../core/progress';
+import { directionOf, isReading, toward } from '../../core/progress';
 import {
   formatAmount,
   formatChange,
@@ -44,9 +44,10 @@ export function describeEntry(entry, unit) {
 export const describeEffect = (action, milestone, completion) =>
   completion ? describeEntry(completion, milestone.unit) : describeTick(action, milestone);
 
-export function describeValues({ startValue, targetValue, unit }, currentValue) {
+export function describeValues(milestone, currentValue) {
+  const { targetValue, unit } = milestone;
   // "89 of 80 kg" would make no sense.
-  return targetValue > startValue
+  return directionOf(milestone) > 0
     ? t('milestone.valuesUp', {
         current: formatNumber(currentValue),
         target: formatAmount(targetValue, unit),

@@ -1,15 +1,19 @@
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import pluralize from 'pluralize';
 import { MAX_DECIMALS } from '../../core/amounts';
 import { addDays, daysBetween } from '../../core/days';
 import { language, t } from '.';
 
 const A_SUNDAY = '2023-01-01';
-const { languageTag } = getLocales()[0];
+const { languageTag, decimalSeparator } = getLocales()[0];
 
-const numbers = new Intl.NumberFormat(languageTag, { maximumFractionDigits: MAX_DECIMALS });
+export const decimalMark = decimalSeparator === ',' ? ',' : '.';
 
-export const decimalMark = numbers.format(0.5).includes(',') ? ',' : '.';
+// A phone's region can have another decimal mark than its language. What is shown follows the keypad.
+const usesComma = (0.5).toLocaleString(languageTag).includes(',');
+const numberLocale =
+  usesComma === (decimalMark === ',') ? languageTag : { ',': 'de', '.': 'en' }[decimalMark];
+const numbers = new Intl.NumberFormat(numberLocale, { maximumFractionDigits: MAX_DECIMALS });
 
 export const formatNumber = (value) => numbers.format(value + 0).replace('-', '−');
 
@@ -42,7 +46,11 @@ export const formatNamedDay = dateFormat({ weekday: 'long', day: 'numeric', mont
 export const formatMonth = dateFormat({ month: 'short', year: 'numeric' });
 const dayAndMonth = dateFormat({ day: 'numeric', month: 'short' });
 const dayMonthAndYear = dateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
-const hourAndMinute = dateFormat({ hour: 'numeric', minute: '2-digit' });
+const hourAndMinute = dateFormat({
+  hour: 'numeric',
+  minute: '2-digit',
+  hourCycle: getCalendars()[0].uses24hourClock ? 'h23' : undefined,
+});
 const weekdayNames = {
   narrow: dateFormat({ weekday: 'narrow' }),
   short: dateFormat({ weekday: 'short' }),

@@ -52,10 +52,11 @@ export function Prompts() {
   useEffect(
     () =>
       reminders.onPress(() => {
+        openSheet(null);
         dispatch(showDay(selectToday(getState())));
         navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
       }),
-    [dispatch, getState, navigation, reminders],
+    [dispatch, getState, navigation, openSheet, reminders],
   );
 
   return null;

@@ -1,19 +1,22 @@
-import { View } from 'react-native';
+import { StatusBar } from 'expo-status-bar';
+import { ScrollView } from 'react-native';
 import { EmptyState } from '../components/EmptyState';
+import { layout } from '../components/layout';
 import { t } from '../i18n';
 import { themedStyles } from '../theme/useColours';
 
 export function CrashScreen({ resetErrorBoundary }) {
   const styles = useStyles();
   return (
-    <View role="alert" style={styles.screen}>
+    <ScrollView role="alert" style={styles.screen} contentContainerStyle={layout.page}>
+      <StatusBar style="auto" />
       <EmptyState
         icon="weather-partly-cloudy"
         title={t('crash.title')}
         body={t('crash.body')}
         action={{ label: t('crash.action'), onPress: resetErrorBoundary }}
       />
-    </View>
+    </ScrollView>
   );
 }
 

@@ -6,7 +6,8 @@ import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { ExportRow } from '../components/ExportRow';
 import { FieldMessage } from '../components/form/FieldMessage';
-import { Question, Questions } from '../components/form/Question';
+import { FormPage } from '../components/form/FormPage';
+import { Question } from '../components/form/Question';
 import { TextField } from '../components/form/TextField';
 import { useEditorForm } from '../components/form/useEditorForm';
 import { showFailure } from '../components/Notices';
@@ -31,7 +32,7 @@ export function DeleteAccountScreen() {
   return (
     <FormProvider {...form}>
       <Screen onSurface title={t('settings.deleteAccount')}>
-        <Questions>
+        <FormPage>
           {renewingStore === 'apple' && (
             <Banner icon="apple" text={t('deleteAccount.apple')} action={openStore} />
           )}
@@ -55,7 +56,7 @@ export function DeleteAccountScreen() {
             busy={busy}
             onPress={form.handleSubmit(() => attempt(() => dispatch(deleteAccount())))}
           />
-        </Questions>
+        </FormPage>
       </Screen>
     </FormProvider>
   );

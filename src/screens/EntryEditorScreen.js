@@ -10,26 +10,20 @@ import { Editor } from '../components/form/Editor';
 import { LiveSentence } from '../components/form/LiveSentence';
 import { Question } from '../components/form/Question';
 import { TextField } from '../components/form/TextField';
-import {
-  asTyped,
-  useEditorForm,
-  useOpenedWith,
-  useRecordId,
-} from '../components/form/useEditorForm';
+import { asTyped, useEditorForm, useRecordId } from '../components/form/useEditorForm';
+import { Gone } from '../components/Gone';
+import { useOpenedWith } from '../components/useOpenedWith';
 import { t } from '../i18n';
 import { describeValues } from '../i18n/describe';
 import { selectToday } from '../redux/selectors/days';
 import { selectMilestoneView } from '../redux/selectors/plan';
 import { logProgress } from '../redux/thunks/milestones';
 
-export function EntryEditorScreen({ route }) {
-  const { milestoneId, entry: original } = route.params;
+function EntryEditor({ original, view: { milestone, currentValue } }) {
+  const milestoneId = milestone.id;
   const runProgress = useProgressEdit();
   const id = useRecordId(original?.id);
   const today = useOpenedWith(selectToday);
-  const { milestone, currentValue } = useOpenedWith((state) =>
-    selectMilestoneView(state, milestoneId),
-  );
   const form = useEditorForm(entryForm, {
     how: howEntered(original, milestone),
     amount: original ? asTyped(original.reading ?? Math.abs(original.delta)) : '',
@@ -78,4 +72,9 @@ export function EntryEditorScreen({ route }) {
       <TextField name="note" label={t('common.note')} multiline />
     </Editor>
   );
+}
+
+export function EntryEditorScreen({ route: { params } }) {
+  const view = useOpenedWith((state) => selectMilestoneView(state, params.milestoneId));
+  return view ? <EntryEditor original={params.entry} view={view} /> : <Gone />;
 }

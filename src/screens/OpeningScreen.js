@@ -1,6 +1,8 @@
+import { ScrollView } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
+import { layout } from '../components/layout';
 import { Screen } from '../components/Screen';
 import { t } from '../i18n';
 import { describeFailure } from '../i18n/describe';
@@ -38,9 +40,11 @@ export function OpeningScreen() {
 
   return (
     <Screen title="Furlong" exit={null}>
-      <EmptyState {...describeState()}>
-        <Button kind="plain" label={t('settings.signOut')} onPress={() => dispatch(signOut())} />
-      </EmptyState>
+      <ScrollView contentContainerStyle={layout.page}>
+        <EmptyState {...describeState()}>
+          <Button kind="plain" label={t('settings.signOut')} onPress={() => dispatch(signOut())} />
+        </EmptyState>
+      </ScrollView>
     </Screen>
   );
 }

@@ -51,7 +51,7 @@ export function WelcomeScreen() {
             detail={t(`welcome.${layer}Body`)}
           />
         ))}
-        {word && <Banner role="alert" icon="information-outline" text={word} />}
+        {word && <Banner isNews icon="information-outline" text={word} />}
         <Button
           icon="google"
           label={t('welcome.signIn')}

@@ -17,7 +17,7 @@ export const createGoogleSignIn = ({ clientId, redirectUri }) => ({
       prompt: 'select_account',
     });
     const result = await request.promptAsync(ENDPOINTS);
-    if (result.type === 'error') throw result.error;
+    if (result.type === 'error' && result.params.error !== 'access_denied') throw result.error;
     if (result.type !== 'success') return null;
 
     const exchange = exchangeCodeAsync(

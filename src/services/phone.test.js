@@ -158,7 +158,7 @@ describe('Google sign-in', () => {
 
 test('Android’s reminders replace the last, leave out the past, and keep users’ text as text', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
-  notifee.cancelTriggerNotifications.mockClear();
+  notifee.getTriggerNotificationIds.mockResolvedValue(['obsolete', 'later']);
   const reminder = {
     id: 'later',
     at: Date.now() + 60_000,
@@ -166,7 +166,7 @@ test('Android’s reminders replace the last, leave out the past, and keep users
     body: 'Fish & chips',
   };
   await createReminders().replaceAll([{ ...reminder, id: 'past', at: Date.now() }, reminder]);
-  expect(notifee.cancelTriggerNotifications).toHaveBeenCalledTimes(1);
+  expect(notifee.cancelTriggerNotifications).toHaveBeenLastCalledWith(['obsolete']);
   expect(notifee.createTriggerNotification.mock.calls).toMatchObject([
     [
       { id: 'later', title: '&lt;b&gt;Run&lt;/b&gt;', body: 'Fish &amp; chips' },

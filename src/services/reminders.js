@@ -14,7 +14,7 @@ const MARGIN_MS = 2_000;
 
 const inTurn = pLimit(1);
 const pressListeners = new Set();
-let scheduled = null;
+const scheduled = new Map();
 
 const isAllowed = ({ authorizationStatus }) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED;
@@ -22,14 +22,17 @@ const isAllowed = ({ authorizationStatus }) =>
 // Android reads a notification's text as HTML.
 const asText = (text) => (Platform.OS === 'android' ? escapeHtml(text) : text);
 
+/** Changes only what differs, so that little is lost if the app is suspended halfway. */
 async function replaceAll(wanted) {
-  const plan = JSON.stringify(wanted);
-  if (plan === scheduled) return;
-  scheduled = null;
-  await notifee.cancelTriggerNotifications();
+  const pending = await notifee.getTriggerNotificationIds();
+  const obsolete = pending.filter((id) => !wanted.some((reminder) => reminder.id === id));
+  if (obsolete.length > 0) await notifee.cancelTriggerNotifications(obsolete);
+
   const channelId = await notifee.createChannel({ id: 'reminders', name: t('settings.reminders') });
-  for (const { id, at, title, body } of wanted) {
-    if (at < Date.now() + MARGIN_MS) continue;
+  for (const reminder of wanted) {
+    const { id, at, title, body } = reminder;
+    const isInPlace = pending.includes(id) && scheduled.get(id) === JSON.stringify(reminder);
+    if (isInPlace || at < Date.now() + MARGIN_MS) continue;
     await notifee.createTriggerNotification(
       {
         id,
@@ -44,8 +47,8 @@ async function replaceAll(wanted) {
         alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
       },
     );
+    scheduled.set(id, JSON.stringify(reminder));
   }
-  scheduled = plan;
 }
 
 async function onEvent({ type }) {

@@ -3,13 +3,9 @@ import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper'
 import { darkColours, lightColours } from './colours';
 import { font, radius } from './tokens';
 
-const plainFonts = configureFonts({
+const fonts = configureFonts({
   config: { fontFamily: font.regular, fontWeight: 'normal', letterSpacing: 0 },
 });
-const fonts = {
-  ...plainFonts,
-  labelLarge: { ...plainFonts.labelLarge, fontFamily: font.strong, fontSize: 15 },
-};
 
 const themeFrom = (colours, paper, navigation) => ({
   colours,

@@ -1,4 +1,4 @@
-export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 };
+export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
 
 export const radius = { s: 10, m: 14, l: 20 };
 

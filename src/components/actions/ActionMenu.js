@@ -13,13 +13,13 @@ import {
 import { changeAction, copyTaskMonthly, deleteAction } from '../../redux/thunks/actions';
 import { deleteRecord } from '../../redux/thunks/items';
 import { putOffAction } from '../../redux/thunks/ticks';
-import { useOpenedWith } from '../form/useEditorForm';
 import { MilestoneChooser } from '../milestones/MilestoneChooser';
 import { MenuSheet } from '../sheets/MenuSheet';
 import { useOpenSheet } from '../sheets/SheetHost';
 import { usePicker } from '../sheets/usePicker';
 import { useEdit, useOpenEditor } from '../useEdit';
 import { useItemCommands } from '../useItemCommands';
+import { useOpenedWith } from '../useOpenedWith';
 import { useAmountSheets } from './useAmountSheets';
 
 /** What can be done about the action on one day. */

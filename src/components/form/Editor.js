@@ -7,7 +7,7 @@ import { hideNotice } from '../Notices';
 import { Screen } from '../Screen';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { useOpenSheet } from '../sheets/SheetHost';
-import { Questions } from './Question';
+import { FormPage } from './FormPage';
 import { useSubmit } from './useEditorForm';
 
 /** A form's screen. `onSave(values)` resolves to whether it worked; until then the form stays. */
@@ -50,8 +50,9 @@ export function Editor({ title, form, onSave, onSaved, onInvalid, isWaiting, foo
           />
         }
       >
-        <Questions>{typeof children === 'function' ? children(submit) : children}</Questions>
-        {footer}
+        <FormPage footer={footer}>
+          {typeof children === 'function' ? children(submit) : children}
+        </FormPage>
       </Screen>
     </FormProvider>
   );

@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme/tokens';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 export function FieldMessage({ problem, hint }) {
+  useAnnouncement(problem);
   if (!problem && !hint) return null;
   return (
     <Text

@@ -1,21 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { space } from '../../theme/tokens';
-import { layout } from '../layout';
 import { Text } from '../Text';
-
-/** Scrolls to keep the focused field, and the message under it, above the keyboard. */
-export function Questions({ children }) {
-  return (
-    <KeyboardAwareScrollView
-      bottomOffset={56}
-      keyboardShouldPersistTaps="handled"
-      style={layout.fill}
-    >
-      <View style={styles.questions}>{children}</View>
-    </KeyboardAwareScrollView>
-  );
-}
 
 export function Question({ title, hint, children }) {
   return (
@@ -36,6 +21,5 @@ export function Question({ title, hint, children }) {
 }
 
 const styles = StyleSheet.create({
-  questions: { padding: space.l, paddingTop: 20, gap: space.xl },
   question: { gap: space.s },
 });

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useSelector, useStore } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { typeAmount } from '../../../core/typedAmounts';
 import { decimalMark } from '../../i18n/format';
 import { selectToday } from '../../redux/selectors/days';
@@ -12,12 +12,6 @@ export const asTyped = (amount) => typeAmount(amount, decimalMark);
 export function useEditorForm(schema, defaultValues) {
   const today = useSelector(selectToday);
   return useForm({ defaultValues, resolver: yupResolver(schema), context: { today, decimalMark } });
-}
-
-/** Reads the store once, so that a sync can't disturb an open editor. */
-export function useOpenedWith(select) {
-  const store = useStore();
-  return useState(() => select(store.getState()))[0];
 }
 
 /** The id of what an editor saves, fixed when it opens. */

@@ -29,11 +29,7 @@ export function NextSteps({ view: { milestone, achieved }, onLeave }) {
   return (
     <>
       {achieved && hasMoment && (
-        <Banner
-          aria-live="polite"
-          icon="book-heart-outline"
-          text={t('milestone.addedToScrapbook')}
-        />
+        <Banner isNews icon="book-heart-outline" text={t('milestone.addedToScrapbook')} />
       )}
       {achieved && !hasMoment && (
         <Button

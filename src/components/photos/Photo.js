@@ -40,6 +40,7 @@ export function Photo({ path, label, style }) {
       {source && failedAt !== syncedAt && (
         <Image
           source={source}
+          accessible={Boolean(label)}
           alt={label ?? ''}
           contentFit="cover"
           onError={() => setFailedAt(syncedAt)}

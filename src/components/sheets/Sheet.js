@@ -1,10 +1,10 @@
 import { useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { AccessibilityInfo, Platform, ScrollView, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
-import { radius, space } from '../../theme/tokens';
+import { radius, space, TARGET } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useColours';
 import { Text } from '../Text';
 import { useCloseSheet } from './SheetHost';
@@ -16,12 +16,20 @@ import { useCloseSheet } from './SheetHost';
 export function Sheet({ title, body, hasField, isHeld, children }) {
   const styles = useStyles();
   const close = useCloseSheet();
-  const { bottom } = useSafeAreaInsets();
-  const { height } = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const maxHeight = useSafeAreaFrame().height - insets.top - TARGET;
+  // Padding, not a transform: a view moved outside its parent's layout gets no touches.
+  const paddingBottom = Math.max(
+    insets.bottom,
+    useKeyboardState(({ height }) => height),
+  );
   const dialog = useRef(null);
+  const heading = useRef(null);
 
   useEffect(() => {
-    if (!hasField) dialog.current.focus();
+    if (hasField) return;
+    if (Platform.OS === 'web') dialog.current.focus();
+    else AccessibilityInfo.sendAccessibilityEvent(heading.current, 'focus');
   }, [hasField]);
 
   return (
@@ -33,25 +41,23 @@ export function Sheet({ title, body, hasField, isHeld, children }) {
       overlayAccessibilityLabel={t('common.close')}
       style={styles.atFoot}
     >
-      <KeyboardStickyView offset={{ opened: bottom }}>
-        <View
-          ref={dialog}
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          tabIndex={-1}
-          onKeyDownCapture={({ key }) => key === 'Escape' && close()}
-          style={[styles.sheet, { maxHeight: height * 0.85, paddingBottom: bottom }]}
-        >
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Text role="heading" aria-level={2} variant="title">
-              {title}
-            </Text>
-            {Boolean(body) && <Text tone="quiet">{body}</Text>}
-            {children}
-          </ScrollView>
-        </View>
-      </KeyboardStickyView>
+      <View
+        ref={dialog}
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        tabIndex={-1}
+        onKeyDownCapture={({ key }) => key === 'Escape' && close()}
+        style={[styles.sheet, { maxHeight, paddingBottom }]}
+      >
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Text ref={heading} role="heading" aria-level={2} variant="title">
+            {title}
+          </Text>
+          {Boolean(body) && <Text tone="quiet">{body}</Text>}
+          {children}
+        </ScrollView>
+      </View>
     </Modal>
   );
 }

@@ -9,9 +9,8 @@ const refuseAs = (reason) => (error) => {
 };
 
 async function compress(uri, { images, files }) {
-  const saveJpeg = await images.frame(uri);
   for (const quality of JPEG_QUALITIES) {
-    const jpeg = await saveJpeg(quality);
+    const jpeg = await images.saveAsJpeg(uri, quality);
     if ((await files.sizeOf(jpeg)) <= MAX_PHOTO_BYTES) return jpeg;
   }
   throw new Error('The picture stays over the size limit.');

@@ -1,6 +1,7 @@
 import { FlatList } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Aside, LoadFailed } from '../../components/EmptyState';
+import { Aside } from '../../components/Aside';
+import { LoadFailed } from '../../components/EmptyState';
 import { Gone } from '../../components/Gone';
 import { layout } from '../../components/layout';
 import { useMilestone } from '../../components/milestones/useMilestone';

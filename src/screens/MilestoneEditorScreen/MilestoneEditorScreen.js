@@ -1,3 +1,4 @@
+import { useSelector } from 'react-redux';
 import { addMonths, endOfYear } from '../../../core/days';
 import { milestoneForm, newMilestoneForm } from '../../../core/forms';
 import { nextMilestoneAfter } from '../../../core/milestones';
@@ -7,14 +8,10 @@ import { DayField } from '../../components/form/DayField';
 import { Editor } from '../../components/form/Editor';
 import { Question } from '../../components/form/Question';
 import { TextField } from '../../components/form/TextField';
-import {
-  asTyped,
-  useEditorForm,
-  useOpenedWith,
-  useRecordId,
-} from '../../components/form/useEditorForm';
+import { asTyped, useEditorForm, useRecordId } from '../../components/form/useEditorForm';
 import { RadioRows } from '../../components/RadioRows';
 import { useEdit } from '../../components/useEdit';
+import { useOpenedWith } from '../../components/useOpenedWith';
 import { t } from '../../i18n';
 import { selectToday } from '../../redux/selectors/days';
 import {
@@ -22,6 +19,7 @@ import {
   selectMilestone,
   selectRunningHabitsOf,
   selectStanding,
+  selectVision,
 } from '../../redux/selectors/plan';
 import { addMilestone, changeMilestone } from '../../redux/thunks/milestones';
 import { MeasureFields } from './MeasureFields';
@@ -65,6 +63,10 @@ export function MilestoneEditorScreen({ navigation, route: { params } }) {
   const today = useOpenedWith(selectToday);
   const draft = useOpenedWith((state) => selectDraft(state, params));
   const habits = useOpenedWith((state) => selectRunningHabitsOf(state, params.followsId));
+  // Another device can delete the vision that this was opened for.
+  const hasVision = useSelector((state) =>
+    Boolean(selectVision(state, params.visionId) ?? selectMilestone(state, params.followsId)),
+  );
   const isNew = !params.id;
   const form = useEditorForm(isNew ? newMilestoneForm : milestoneForm, valuesOf(draft, today));
 
@@ -98,7 +100,7 @@ export function MilestoneEditorScreen({ navigation, route: { params } }) {
       <Question title={t('milestoneEditor.measure')} hint={t('milestoneEditor.measureHint')}>
         <MeasureFields />
       </Question>
-      {params.forAction && <VisionQuestion />}
+      {isNew && !hasVision && <VisionQuestion />}
       <Question title={t('milestoneEditor.when')} hint={t('milestoneEditor.whenHint')}>
         <DayField
           name="deadline"

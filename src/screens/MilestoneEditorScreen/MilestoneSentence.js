@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { milestoneForm } from '../../../core/forms';
 import { paceNeeded } from '../../../core/outlook';
-import { openingStanding, progressOf, restarted } from '../../../core/progress';
+import { directionOf, openingStanding, progressOf, restarted } from '../../../core/progress';
 import { LiveSentence } from '../../components/form/LiveSentence';
 import { useDraft } from '../../components/form/useEditorForm';
 import { useMilestone } from '../../components/milestones/useMilestone';
@@ -11,14 +11,11 @@ import { formatAmount, formatDay, formatPercent } from '../../i18n/format';
 import { selectToday } from '../../redux/selectors/days';
 
 function describeRoute(draft, standing, today) {
-  const route = t(
-    draft.targetValue > draft.startValue ? 'milestoneEditor.up' : 'milestoneEditor.down',
-    {
-      start: formatAmount(draft.startValue, draft.unit),
-      target: formatAmount(draft.targetValue, draft.unit),
-      day: formatDay(draft.deadline, today),
-    },
-  );
+  const route = t(directionOf(draft) > 0 ? 'milestoneEditor.up' : 'milestoneEditor.down', {
+    start: formatAmount(draft.startValue, draft.unit),
+    target: formatAmount(draft.targetValue, draft.unit),
+    day: formatDay(draft.deadline, today),
+  });
   const pace = paceNeeded(draft, standing, today);
   return pace
     ? t('milestoneEditor.withPace', { route, pace: describePace(pace, draft.unit) })

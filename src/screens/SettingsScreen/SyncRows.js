@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { dayAt, timeAt } from '../../../core/days';
-import { Aside } from '../../components/EmptyState';
+import { Aside } from '../../components/Aside';
 import { Row } from '../../components/Row';
 import { t } from '../../i18n';
 import { formatDay, formatNumber, formatTime, joinDetails } from '../../i18n/format';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
+import { Aside } from '../../components/Aside';
 import { Button } from '../../components/Button';
-import { Aside } from '../../components/EmptyState';
 import { Fold } from '../../components/Fold';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';

@@ -39,7 +39,10 @@ export function WeekStrip({ day: shownDay, today, hasArrows, turnWeek }) {
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onEnd(({ translationX, velocityX }) => turnWeek(-Math.sign(translationX || velocityX)));
+    .onEnd(
+      ({ translationX, velocityX }, isFinished) =>
+        isFinished && turnWeek(-Math.sign(translationX || velocityX)),
+    );
 
   return (
     <View style={styles.strip}>

@@ -1,10 +1,10 @@
 import { ScrollView, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { isBenched } from '../../../core/bench';
+import { Aside } from '../../components/Aside';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Aside } from '../../components/EmptyState';
 import { Gone } from '../../components/Gone';
 import { layout } from '../../components/layout';
 import { BarButton, Screen } from '../../components/Screen';

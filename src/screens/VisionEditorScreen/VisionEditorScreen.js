@@ -5,9 +5,10 @@ import { ChoiceField } from '../../components/form/ChoiceField';
 import { Editor } from '../../components/form/Editor';
 import { Question } from '../../components/form/Question';
 import { TextField } from '../../components/form/TextField';
-import { useEditorForm, useOpenedWith, useRecordId } from '../../components/form/useEditorForm';
+import { useEditorForm, useRecordId } from '../../components/form/useEditorForm';
 import { PhotoChooser, usePhotoPicking } from '../../components/photos/PhotoChooser';
 import { useEdit } from '../../components/useEdit';
+import { useOpenedWith } from '../../components/useOpenedWith';
 import { t } from '../../i18n';
 import {
   selectNotesOf,
