@@ -51,7 +51,7 @@ body,
   display: flex;
   flex-direction: column;
   gap: 8px;
-  width: 260px;
+  width: 300px;
   max-height: 100vh;
   overflow: auto;
 }

@@ -49,7 +49,7 @@ const useStyles = themedStyles((colours) => ({
     paddingHorizontal: 10,
     paddingVertical: space.xs,
     borderRadius: radius.s,
-    backgroundColor: colours.ground,
+    backgroundColor: colours.chip,
   },
   chosen: { backgroundColor: colours.primary },
   label: { flexShrink: 1, fontSize: 13.5 },

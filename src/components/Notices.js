@@ -41,7 +41,12 @@ function Notice({ text, action, isVisible }) {
     <View role="status" style={styles.frame}>
       {isVisible && (
         <View style={styles.notice}>
-          <Text tone="onNotice" numberOfLines={action ? 2 : undefined} style={styles.text}>
+          <Text
+            tone="onNotice"
+            maxFontSizeMultiplier={1.3}
+            numberOfLines={action ? 2 : undefined}
+            style={styles.text}
+          >
             {text}
           </Text>
           {action && <Button kind="plain" tone="accent" label={action.label} onPress={act} />}
@@ -94,5 +99,5 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: radius.m,
     backgroundColor: colours.notice,
   },
-  text: { flex: 1, paddingHorizontal: space.m, paddingVertical: 6, fontSize: 14, lineHeight: 20 },
+  text: { flex: 1, marginHorizontal: space.m, marginVertical: 6, fontSize: 14, lineHeight: 20 },
 }));

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
 import { space } from '../theme/tokens';
 import { themedStyles } from '../theme/useColours';
 import { IconButton } from './IconButton';
+import { hideNotice } from './Notices';
 import { Text } from './Text';
 
 const EXIT_ICONS = { back: 'arrow-left', close: 'close' };
@@ -30,6 +32,12 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+
+  // A notice about the last screen would only cover this one.
+  useEffect(() => {
+    if (!isTab) hideNotice();
+  }, [isTab]);
+
   return (
     <View
       style={[
@@ -82,5 +90,5 @@ const useStyles = themedStyles((colours) => ({
     minHeight: 60,
     paddingHorizontal: space.xs,
   },
-  titles: { flex: 1, paddingHorizontal: space.m, paddingVertical: space.xs },
+  titles: { flex: 1, paddingHorizontal: space.m, paddingVertical: 10 },
 }));

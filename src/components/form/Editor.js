@@ -1,9 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { t } from '../../i18n';
 import { Button } from '../Button';
-import { hideNotice } from '../Notices';
 import { Screen } from '../Screen';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { useOpenSheet } from '../sheets/SheetHost';
@@ -15,10 +13,6 @@ export function Editor({ title, form, onSave, onSaved, onInvalid, isWaiting, foo
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const { submit, isSubmitted } = useSubmit(form, onSave, onSaved ?? navigation.goBack, onInvalid);
-
-  useEffect(() => {
-    hideNotice();
-  }, []);
 
   usePreventRemove(form.formState.isDirty, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);

@@ -10,6 +10,7 @@ export function TextField({ name, label, hint, style, ...props }) {
       <TextInput
         ref={register}
         mode="outlined"
+        maxFontSizeMultiplier={1.5}
         label={label}
         aria-label={label}
         aria-invalid={Boolean(problem)}

@@ -18,8 +18,8 @@ export function Overview({ view, history, today }) {
       {isPastDeadline && (
         <Button icon="calendar" label={t('milestone.newDate')} onPress={() => moveDeadline()} />
       )}
-      {(achieved || isPastDeadline) && <NextSteps view={view} />}
       <ProgressChart view={view} samples={history?.samples} today={today} />
+      {(achieved || isPastDeadline) && <NextSteps view={view} />}
     </Card>
   );
 }

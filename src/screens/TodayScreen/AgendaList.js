@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { useMemo, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
 import { FoldLine } from '../../components/Fold';
 import { layout } from '../../components/layout';
@@ -42,7 +43,8 @@ export function AgendaList({ day, today }) {
   }
 
   return (
-    <FlatList
+    <Animated.FlatList
+      itemLayoutAnimation={LinearTransition}
       data={lines}
       renderItem={renderLine}
       initialNumToRender={11}

@@ -19,36 +19,33 @@ export function VisionCard({ vision }) {
   const milestoneCount = useMilestoneCount(vision.id);
 
   return (
-    <View style={styles.cell}>
-      <Tappable
-        onPress={() => navigation.navigate('VisionDetail', { id: vision.id })}
-        style={styles.card}
-      >
-        <View style={styles.cover}>
-          {cover ? (
-            <Photo path={cover.storagePath} style={layout.fill} />
-          ) : (
-            <Landscape vision={vision} />
-          )}
+    <Tappable
+      onPress={() => navigation.navigate('VisionDetail', { id: vision.id })}
+      style={styles.card}
+    >
+      <View style={styles.cover}>
+        {cover ? (
+          <Photo path={cover.storagePath} style={layout.fill} />
+        ) : (
+          <Landscape vision={vision} />
+        )}
+      </View>
+      <View style={styles.words}>
+        <Text variant="heading" numberOfLines={3}>
+          {vision.title}
+        </Text>
+        <Text variant="detail" tone="quiet">
+          {milestoneCount}
+        </Text>
+        <View style={styles.ring}>
+          <VisionRing vision={vision} size={44} />
         </View>
-        <View style={styles.words}>
-          <Text variant="heading" numberOfLines={3}>
-            {vision.title}
-          </Text>
-          <Text variant="detail" tone="quiet">
-            {milestoneCount}
-          </Text>
-          <View style={styles.ring}>
-            <VisionRing vision={vision} size={44} />
-          </View>
-        </View>
-      </Tappable>
-    </View>
+      </View>
+    </Tappable>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  cell: { width: '50%', padding: 5 },
   card: {
     flexGrow: 1,
     borderRadius: radius.l,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { isBenched } from '../../../core/bench';
 import { BarTabs } from '../../components/BarTabs';
@@ -10,10 +10,13 @@ import { t } from '../../i18n';
 import { selectVisionList } from '../../redux/selectors/plan';
 import { VisionCard } from './VisionCard';
 
+const LARGEST_TEXT_IN_PAIRS = 1.4;
+
 export function VisionsScreen() {
   const openEditor = useOpenEditor();
   const visions = useSelector(selectVisionList);
   const [showsBench, setShowsBench] = useState(false);
+  const columns = useWindowDimensions().fontScale > LARGEST_TEXT_IN_PAIRS ? 1 : 2;
   const add = () => openEditor('VisionEditor');
 
   const tabs = [
@@ -47,8 +50,13 @@ export function VisionsScreen() {
     >
       <FlatList
         data={visions.filter((vision) => isBenched(vision) === showsBench)}
-        numColumns={2}
-        renderItem={({ item }) => <VisionCard vision={item} />}
+        key={columns}
+        numColumns={columns}
+        renderItem={({ item }) => (
+          <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+            <VisionCard vision={item} />
+          </View>
+        )}
         initialNumToRender={3}
         ListEmptyComponent={empty}
         contentContainerStyle={styles.grid}
@@ -57,4 +65,4 @@ export function VisionsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ grid: { flexGrow: 1, padding: 7 } });
+const styles = StyleSheet.create({ grid: { flexGrow: 1, padding: 7 }, cell: { padding: 5 } });
