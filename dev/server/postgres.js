@@ -45,5 +45,5 @@ export async function ensureDevDatabase() {
 export async function createThrowawayDatabase() {
   const name = `furlong_test_${randomBytes(6).toString('hex')}`;
   await create(name).catch(explainAndStop);
-  return { url: urlOf(name), drop: () => run(`DROP DATABASE ${name} WITH (FORCE)`) };
+  return { url: urlOf(name), drop: () => run(`DROP DATABASE ${name}`) };
 }

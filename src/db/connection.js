@@ -14,7 +14,7 @@ export async function openDatabase(sqlite, userId) {
     PRAGMA locking_mode = EXCLUSIVE;
     PRAGMA journal_mode = WAL;
     PRAGMA temp_store = MEMORY;
-    PRAGMA cache_size = -16000;
+    PRAGMA cache_size = -48000;
   `);
   await migrate(sql);
 

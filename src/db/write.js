@@ -4,14 +4,7 @@ import { saveDeviceValues } from './device';
 import { inTransaction, recordsById } from './sql';
 import { settleStandings } from './standings';
 
-// Every record reaches the database through `store`. Its triggers keep what is derived in step.
-
-const store = (sql, records, { queued }) =>
-  sql.runAsync(
-    `INSERT INTO records (id, body, queued) SELECT value ->> 'id', value, ? FROM json_each(?) WHERE true
-     ON CONFLICT DO UPDATE SET body = excluded.body, queued = excluded.queued`,
-    [Number(queued), JSON.stringify(records)],
-  );
+const milestoneIdOf = (record) => (record.type === 'milestone' ? record.id : record.milestoneId);
 
 const storedCopiesOf = (sql, records) =>
   recordsById(
@@ -19,7 +12,18 @@ const storedCopiesOf = (sql, records) =>
     records.map(({ id }) => id),
   );
 
-const milestoneIdOf = (record) => (record.type === 'milestone' ? record.id : record.milestoneId);
+/**
+ * Every record reaches the database through here, within a transaction. Triggers keep what is
+ * derived in step. Gives the standings of the milestones concerned.
+ */
+async function store(sql, records, { before, queued }) {
+  await sql.runAsync(
+    `INSERT INTO records (id, body, queued) SELECT value ->> 'id', value, ? FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET body = excluded.body, queued = excluded.queued`,
+    [Number(queued), JSON.stringify(records)],
+  );
+  return settleStandings(sql, [...before.values(), ...records].map(milestoneIdOf));
+}
 
 /** Applies and queues the user's own changes, all or none. `undo` holds the changes that reverse them. */
 export async function saveEdits(sql, changes, now) {
@@ -28,27 +32,21 @@ export async function saveEdits(sql, changes, now) {
     changes.map(({ record }) => record),
   );
   const records = changes.map((change) => applyChange(change, before.get(change.record.id), now));
-  const standings = await inTransaction(sql, async () => {
-    await store(sql, records, { queued: true });
-    return settleStandings(sql, [...before.values(), ...records].map(milestoneIdOf));
-  });
-  return {
-    records,
-    standings,
-    undo: changes.map((change) => inverseOf(change, before.get(change.record.id))),
-  };
+  const standings = await inTransaction(sql, () => store(sql, records, { before, queued: true }));
+  const undo = changes.map((change) => inverseOf(change, before.get(change.record.id)));
+  return { records, standings, undo };
 }
 
 /**
- * Stores a pulled page with its cursor, and says whether it changed anything. A copy that wins over
- * the local one, or equals it, takes its id out of the queue. Standings settle when next read.
+ * Stores pulled records with their cursor, and says whether that changed anything. A copy that wins
+ * over the local one, or equals it, takes its id out of the queue.
  */
-export async function savePulled(sql, { changes, cursor }) {
-  const local = await storedCopiesOf(sql, changes);
-  const winners = changes.filter((record) => !deviceCopyWins(local.get(record.id), record));
+export async function savePulled(sql, pulled, cursor) {
+  const before = await storedCopiesOf(sql, pulled);
+  const winners = pulled.filter((record) => !deviceCopyWins(before.get(record.id), record));
   await inTransaction(sql, async () => {
-    await store(sql, winners, { queued: false });
+    await store(sql, winners, { before, queued: false });
     await saveDeviceValues(sql, { cursor });
   });
-  return winners.some((record) => JSON.stringify(record) !== JSON.stringify(local.get(record.id)));
+  return winners.some((record) => JSON.stringify(record) !== JSON.stringify(before.get(record.id)));
 }

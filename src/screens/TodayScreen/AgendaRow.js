@@ -20,14 +20,13 @@ function selectRow(state, actionId, day) {
   if (!action) return null;
   const completion = selectCompletion(state, action, day);
   const count = action.kind === 'habit' && weeklyCountOn(action, day);
-  return {
-    action,
-    completion,
-    count,
-    done: count && selectTimesDoneInWeek(state, actionId, day),
-    // A tick stays with the milestone that it moved, even once its habit has gone on to another.
-    ...selectMilestoneView(state, (completion ?? action).milestoneId),
-  };
+  const done = count && selectTimesDoneInWeek(state, actionId, day);
+  // A tick stays with the milestone that it moved, even once its habit has gone on to another.
+  const { milestone, vision, percent, achieved, benched } = selectMilestoneView(
+    state,
+    (completion ?? action).milestoneId,
+  );
+  return { action, completion, count, done, milestone, vision, percent, achieved, benched };
 }
 
 export const AgendaRow = memo(function AgendaRow({ actionId, day, today }) {
