@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 import { darkColours, lightColours } from './colours';
 import { font, radius } from './tokens';
 
@@ -7,20 +7,15 @@ const fonts = configureFonts({
   config: { fontFamily: font.regular, fontWeight: 'normal', letterSpacing: 0 },
 });
 
-const themeFrom = (colours, paper, navigation) => ({
+const themeFrom = (colours, navigation) => ({
   colours,
+  // Not built on Paper's own themes: importing one loads all of Paper at start.
   paper: {
-    ...paper,
+    dark: navigation.dark,
     fonts,
     roundness: radius.s,
     colors: {
-      ...paper.colors,
       primary: colours.primary,
-      onPrimary: colours.onPrimary,
-      primaryContainer: colours.tint,
-      onPrimaryContainer: colours.primary,
-      secondaryContainer: colours.tint,
-      onSecondaryContainer: colours.primary,
       background: colours.surface,
       surface: colours.surface,
       surfaceVariant: colours.hairline,
@@ -29,7 +24,7 @@ const themeFrom = (colours, paper, navigation) => ({
       outline: colours.outline,
       error: colours.caution,
       backdrop: colours.backdrop,
-      elevation: { ...paper.colors.elevation, level3: colours.surface },
+      elevation: { level1: colours.surface },
     },
   },
   navigation: {
@@ -45,6 +40,6 @@ const themeFrom = (colours, paper, navigation) => ({
 
 /** Our colours, and the same in the forms that Paper and React Navigation take. */
 export const THEMES = {
-  light: themeFrom(lightColours, MD3LightTheme, DefaultTheme),
-  dark: themeFrom(darkColours, MD3DarkTheme, DarkTheme),
+  light: themeFrom(lightColours, DefaultTheme),
+  dark: themeFrom(darkColours, DarkTheme),
 };
