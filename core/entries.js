@@ -1,4 +1,4 @@
-import { saveEdited } from './changes.js';
+import { put, saveEdited } from './changes.js';
 import { directionOf, isReading } from './progress.js';
 
 /** How an entry is put in its editor: 'add', 'subtract' or 'reading'. */
@@ -24,4 +24,13 @@ export function saveEntry({
     backdated: date === original?.date ? original.backdated : date < today,
   };
   return saveEdited(original, fields, { type: 'entry', id, milestoneId });
+}
+
+/** Keeps a new entry after its day's last, even where the clock has gone back since that was made. */
+export function inLoggedOrder(change, standings, now) {
+  const { record } = change;
+  const standing = standings[record.milestoneId];
+  const isNew = change.kind === 'put' && !record.createdAt;
+  const wouldComeFirst = isNew && standing?.at >= now && standing.day === record.date;
+  return wouldComeFirst ? put({ ...record, createdAt: standing.at + 1 }) : change;
 }

@@ -46,6 +46,7 @@ export function standingAfter(milestone, standing, entry) {
   const reached = shortfall(milestone, value) <= 0n;
   return {
     day: entry.date,
+    at: entry.createdAt,
     value,
     entryCount: standing.entryCount + 1,
     first: standing.first ?? { day: entry.date, value },

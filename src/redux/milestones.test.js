@@ -29,6 +29,22 @@ test('a weigh-in records a reading, and undoing it takes the reading away', asyn
   expect(device.ring(milestone).percent).toBe(0);
 });
 
+test('a day’s later reading stands, though the clock went back in between', async () => {
+  const { milestone, records } = aGoal();
+  const { device } = await startWith(records);
+  for (const amount of [3, 5]) {
+    await device.dispatch(
+      logProgress({
+        id: v4(),
+        milestoneId: milestone.id,
+        values: { how: 'reading', amount, date: '2027-01-11' },
+      }),
+    );
+    device.clockSkew -= 3_600_000;
+  }
+  expect(device.ring(milestone).currentValue).toBe(5);
+});
+
 test('a debt is paid down by a task, copied monthly to the deadline once', async () => {
   const { vision, milestone } = aGoal({ startValue: 5000, targetValue: 0, deadline: '2027-04-30' });
   const payment = aTask(milestone, { contribution: 250, dueDate: '2027-01-31' });

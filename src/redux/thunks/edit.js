@@ -1,4 +1,5 @@
 import { EditRefused } from '../../../core/changes';
+import { inLoggedOrder } from '../../../core/entries';
 import { saveEdits } from '../../db/write';
 import { prompted } from '../events';
 import { refreshQueries } from '../queries';
@@ -31,11 +32,9 @@ export const edit =
       const changes = await plan({ state, sql, today: selectToday(state), newId });
       if (changes.length === 0) return [];
 
-      const { records, standings, undo } = await saveEdits(
-        sql,
-        changes,
-        clock.now() + state.device.clockOffset,
-      );
+      const now = clock.now() + state.device.clockOffset;
+      const ordered = changes.map((change) => inLoggedOrder(change, state.records.standings, now));
+      const { records, standings, undo } = await saveEdits(sql, ordered, now);
       dispatch(recordsEdited({ records, standings }));
       if (changes.some((change) => reachesPastWorkingSet(state, change)))
         await dispatch(rereadWith(sql));
