@@ -44,3 +44,20 @@ test('words, dates and numbers follow the locale', async ({ start }) => {
   await expect(app.text('/ 60.000 words')).toBeVisible();
   await expect(app.text('Quedan 110 días')).toBeVisible();
 });
+
+test('a crash shows a calm screen with a way back', async ({ start }) => {
+  const app = await start(sampleAccount(MONDAY));
+  await app.page.evaluate(() => {
+    console.error = () => {};
+    Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {
+      construct(Format, [locale, options]) {
+        if (options?.month === 'short') throw new Error('Broken on purpose.');
+        return new Format(locale, options);
+      },
+    });
+  });
+  await app.openMilestone('Run 150 km');
+  await expect(app.heading('Something went wrong')).toBeVisible();
+  await app.tap('Back to Today');
+  await expect(app.row('Morning run')).toBeVisible();
+});

@@ -33,6 +33,13 @@ test('a time that the clocks skip moves forward by the gap', async () => {
   );
 });
 
+test('a time before the day-start hour belongs to the night after its day', async () => {
+  const task = aTask(milestone, { dueDate: '2027-01-12', reminderTime: '01:00' });
+  const { device } = await startWith([vision, milestone, task]);
+  await device.dispatch(changeSetting('dayStartHour', 3));
+  expect(await scheduledOn(device)).toEqual(at('2027-01-13T01:00Z'));
+});
+
 test('reminders follow the user to a new zone', async () => {
   const { device } = await startWith(aGoal({}, { reminderTime: '08:00' }).records);
   await device.returnAt('2027-01-12T06:00+09:00', 'Asia/Tokyo');
