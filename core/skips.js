@@ -22,11 +22,18 @@ export function bringBack(action, today) {
   return action.dueDate > today ? [unskip, patch(action, { dueDate: today })] : [unskip];
 }
 
+const rest = (habit, day) => put({ ...skipOf(habit, day), onBreak: true });
+
 export function startBreak(habits, first, last) {
   const days = daysFrom(first, last);
-  return habits.flatMap((habit) =>
-    days.map((day) => put({ ...skipOf(habit, day), onBreak: true })),
-  );
+  return habits.flatMap((habit) => days.map((day) => rest(habit, day)));
+}
+
+/** A new habit rests whenever the others do. */
+export function joinBreaks(action, skips) {
+  if (action.kind !== 'habit') return [];
+  const days = new Set(skips.filter((skip) => skip.onBreak).map((skip) => skip.date));
+  return [...days].map((day) => rest(action, day));
 }
 
 /** What is left of the break under way, else the next one, as `{first, last, skips}`; or null. */

@@ -16,7 +16,11 @@ export function monthlyCopies(task, deadline, siblings) {
     if (day > deadline) break;
     if (!taken.has(day)) days.push(day);
   }
-  return days.map((dueDate) => ({ ...fields, dueDate }));
+  return days.map((dueDate, index) => ({
+    ...fields,
+    dueDate,
+    sortOrder: task.sortOrder + index + 1,
+  }));
 }
 
 export const byDueDate = (a, b) => compareText(a.dueDate ?? LAST_DAY, b.dueDate ?? LAST_DAY);

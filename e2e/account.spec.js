@@ -57,6 +57,20 @@ test('after cancelling, editing works until the period ends, and then meets the 
   await expectRing(app, milestone.title, 40);
 });
 
+test('after three days offline, editing asks for a connection until there is one', async ({
+  start,
+}) => {
+  const app = await start(records);
+  await app.flip({ offline: true });
+  await app.page.reload();
+  await app.setClock('2027-01-15');
+  await app.tap('Add action');
+  await expect(app.heading('Connect to keep editing')).toBeVisible();
+  await app.flip({ offline: false });
+  await app.tap('Add action');
+  await expect(app.heading('New action')).toBeVisible();
+});
+
 test('a 403 opens the Paywall and keeps the edit, which signing out warns of', async ({
   start,
   user,

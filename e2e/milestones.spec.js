@@ -78,6 +78,7 @@ test('a project’s target grows with its tasks, and done ones fold away', async
   await app.fill({ Title: 'D' });
   await app.tap('Save');
   await app.tap('Move the target');
+  await expect(app.page.getByRole('status')).toContainText('New target: 4 tasks');
   await expectRing(app, 'Launch', 25);
   await expect.poll(app.rowTitles).toEqual([...'BCD']);
   await app.tap('Done tasks (1)');

@@ -65,6 +65,7 @@ test('an amount is typed over the suggestion, added to, changed and removed', as
   }
   await app.row(habit.title).click();
   await type('7,5', 8);
+  await expect(app.row(habit.title)).toBeFocused();
   await app.fromMenuOf(habit.title, 'Add more');
   await type('2.5', 10);
   await app.fromMenuOf(habit.title, 'Change amount');

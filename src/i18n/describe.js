@@ -70,7 +70,7 @@ export function describeTiming({ milestone, standing, achieved, benched }, today
 
 export function describePace({ amount, period, daysForOne }, unit) {
   // Nobody reads 0.37 books a week.
-  return amount < 1 && isCounted(unit)
+  return amount < 1 && (!unit || isCounted(unit))
     ? t('outlook.every', { count: daysForOne, amount: formatAmount(1, unit) })
     : t(`outlook.per.${period}`, { amount: formatAmount(amount, unit) });
 }

@@ -3,14 +3,12 @@ import { useEffect } from 'react';
 import { useStore } from 'react-redux';
 import { AchievedSheet } from '../components/milestones/AchievedSheet';
 import { MoveTargetSheet } from '../components/milestones/MoveTargetSheet';
-import { ConfirmSheet } from '../components/sheets/ConfirmSheet';
+import { ConnectSheet } from '../components/sheets/ConnectSheet';
 import { useOpenSheet } from '../components/sheets/SheetHost';
-import { t } from '../i18n';
 import { prompted, whenever } from '../redux/events';
 import { selectToday } from '../redux/selectors/days';
 import { selectMilestone, selectMilestoneView } from '../redux/selectors/plan';
 import { showDay } from '../redux/thunks/calendar';
-import { checkMayEdit } from '../redux/thunks/subscription';
 import { useServices } from '../services/context';
 
 /** Answers what can come up on any screen: the store's prompts, and a tap on a reminder. */
@@ -35,16 +33,7 @@ export function Prompts() {
         openSheet(null);
         navigation.navigate('Paywall');
       },
-      connection: () =>
-        openSheet(
-          <ConfirmSheet
-            title={t('paywall.connectTitle')}
-            body={t('paywall.connectBody')}
-            confirm={t('common.retry')}
-            cancel={t('common.notNow')}
-            onConfirm={() => dispatch(checkMayEdit())}
-          />,
-        ),
+      connection: () => openSheet(<ConnectSheet />),
     };
     return dispatch(whenever([prompted], ({ payload }) => answers[payload.kind](payload)));
   }, [dispatch, getState, navigation, openSheet]);

@@ -53,12 +53,12 @@ test('a debt is paid down by a task, copied monthly to the deadline once', async
   expect(device.ring(milestone)).toMatchObject({ currentValue: 4750, percent: 5 });
   await device.dispatch(copyTaskMonthly(payment));
   await device.dispatch(copyTaskMonthly(payment));
-  expect(
-    device
-      .select(selectActionsOf, milestone.id)
-      .map(({ dueDate }) => dueDate)
-      .sort(),
-  ).toEqual(['2027-01-31', '2027-02-28', '2027-03-31', '2027-04-30']);
+  expect(device.select(selectActionsOf, milestone.id).map(({ dueDate }) => dueDate)).toEqual([
+    '2027-01-31',
+    '2027-02-28',
+    '2027-03-31',
+    '2027-04-30',
+  ]);
 });
 
 test('adding more raises the day’s one completion', async () => {

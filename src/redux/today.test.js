@@ -3,7 +3,7 @@ import { aGoal, aHabit, aTask, aTick, onWeekdays, timesAWeek } from '../../dev/d
 import { startWith } from '../../dev/testing/testDevice';
 import { selectAgenda, selectBreak, selectToday } from './selectors/days';
 import { selectSettings } from './selectors/plan';
-import { changeAction, moveAction } from './thunks/actions';
+import { addAction, changeAction, moveAction } from './thunks/actions';
 import { showDay } from './thunks/calendar';
 import { undoEdit } from './thunks/edit';
 import { benchItem, restoreItem } from './thunks/items';
@@ -171,6 +171,16 @@ describe('putting off', () => {
     expect(device.rows()).toEqual([]);
     await device.returnAt('2027-01-12');
     expect(device.rows()).toEqual([action.title]);
+  });
+
+  test('a habit added during a break rests too', async () => {
+    const { device } = await startWith(records);
+    await device.dispatch(takeBreak({ first: '2027-01-11', last: '2027-01-12' }));
+    const added = aHabit(milestone);
+    await device.dispatch(addAction(added.id, added));
+    expect(device.rows()).toEqual([]);
+    await device.returnAt('2027-01-13');
+    expect(device.rows()).toHaveLength(2);
   });
 
   test('a break rests habits but not tasks, and can end early', async () => {

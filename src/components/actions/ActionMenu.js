@@ -36,7 +36,7 @@ function useDayItems(action, day, completion) {
   if (completion) {
     const effect = completionEffect(completion, view.milestone);
     return [
-      effect === 'adds' && {
+      Boolean(completion.delta) && {
         icon: 'plus',
         label: t('action.addMore'),
         onPress: () => askToAddMore(completion, action),

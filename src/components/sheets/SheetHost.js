@@ -1,5 +1,5 @@
-import { createContext, use, useCallback, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { createContext, use, useCallback, useEffect, useRef, useState } from 'react';
+import { Keyboard, Platform, View } from 'react-native';
 import { layout } from '../layout';
 import { hideNotice, Notices } from '../Notices';
 
@@ -15,7 +15,17 @@ export const useCloseSheet = () => use(CloseContext);
 export function SheetHost({ children }) {
   const [{ key, element }, setSheet] = useState({ key: 0, element: null });
 
+  const opener = useRef(null);
+
+  // Someone using a keyboard carries on from where they were.
+  useEffect(() => {
+    if (element) return;
+    opener.current?.focus();
+    opener.current = null;
+  }, [element]);
+
   const open = useCallback((next) => {
+    if (Platform.OS === 'web' && next) opener.current ??= document.activeElement;
     Keyboard.dismiss();
     hideNotice();
     setSheet((sheet) => ({ key: sheet.key + 1, element: next }));

@@ -4,13 +4,14 @@ import { daysOfWeek, weekOf } from '../../../core/days';
 import { completionFor, indexMarks } from '../../../core/marks';
 import { isDue, timesDoneIn } from '../../../core/schedule';
 import { nextBreak } from '../../../core/skips';
+import { byDueDate } from '../../../core/tasks';
 import { selectActionList, selectActions, selectActiveActions, selectMilestones } from './plan';
 
 export const selectToday = (state) => state.calendar.today;
 
 export const selectShownDay = (state) => state.calendar.shownDay ?? state.calendar.today;
 
-const selectSkips = createSelector(
+export const selectSkips = createSelector(
   [(state) => state.records.skip, selectActions],
   (skips, actions) => Object.values(skips).filter((skip) => skip.actionId in actions),
 );
@@ -50,7 +51,10 @@ export const selectUnlistedActions = createSelector(
   [selectOpenActions, selectAgenda],
   (actions, agenda) => {
     const listed = new Set([...agenda.datedTasks, ...agenda.undatedTasks, ...agenda.habits]);
-    return actions.filter((action) => !listed.has(action));
+    const { habits, undatedTasks, datedTasks } = inGroups(
+      actions.filter((action) => !listed.has(action)),
+    );
+    return [...habits, ...undatedTasks, ...datedTasks.sort(byDueDate)];
   },
 );
 

@@ -3,10 +3,11 @@ import { completionId } from '../../../core/ids';
 import { targetFollowingTasks } from '../../../core/milestones';
 import { moveInOrder, nextSortOrder } from '../../../core/order';
 import { withRepeat } from '../../../core/schedule';
+import { joinBreaks } from '../../../core/skips';
 import { monthlyCopies } from '../../../core/tasks';
 import { findLiving, skipsOf, tasksOf } from '../../db/history';
 import { prompted } from '../events';
-import { selectArrangement } from '../selectors/days';
+import { selectArrangement, selectSkips } from '../selectors/days';
 import { selectActionList, selectMilestone } from '../selectors/plan';
 import { remember } from './device';
 import { edit, stillThere } from './edit';
@@ -33,9 +34,13 @@ export const addAction = (id, fields) => async (dispatch) => {
     edit(async ({ state, sql }) => {
       stillThere(selectMilestone(state, fields.milestoneId));
       offer = await targetOffer({ state, sql }, fields, 1);
-      return [
-        put({ type: 'action', id, sortOrder: nextSortOrder(selectActionList(state)), ...fields }),
-      ];
+      const action = {
+        type: 'action',
+        id,
+        sortOrder: nextSortOrder(selectActionList(state)),
+        ...fields,
+      };
+      return [put(action), ...joinBreaks(action, selectSkips(state))];
     }),
   );
   if (offer) dispatch(offer);

@@ -11,6 +11,7 @@ import { selectActionsOf } from '../../redux/selectors/plan';
 import { fieldsOf } from './values';
 
 function describePlan({ reaches, gap, targetDay }, { targetValue, unit, deadline }, today) {
+  if (targetDay === today) return t('outlook.planEnough');
   if (gap === 0) return t('actionEditor.sentence.enough', { day: formatDay(targetDay, today) });
   return t('actionEditor.sentence.short', {
     reaches: formatAmount(reaches, unit),

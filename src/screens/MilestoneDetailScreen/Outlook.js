@@ -17,7 +17,9 @@ import { useMoveDeadline } from './useMoveDeadline';
 function planLines({ reaches, gap, targetDay }, milestone, today) {
   const { unit } = milestone;
   const day = targetDay && formatDay(targetDay, today);
-  if (gap === 0) return [{ icon: 'calendar-check', text: t('outlook.planEnough', { day }) }];
+  // Tasks with no day could all be done today, which is no date to promise.
+  const enough = t(targetDay === today ? 'outlook.planEnough' : 'outlook.planEnoughBy', { day });
+  if (gap === 0) return [{ icon: 'calendar-check', text: enough }];
   return [
     {
       icon: 'calendar-check',
