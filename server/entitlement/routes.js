@@ -3,7 +3,10 @@ import { object } from 'yup';
 import { mayEdit } from '../../core/entitlement.js';
 import { requiredText } from '../../core/fields.js';
 import { ApiError, bodyOf } from '../errors.js';
+import { limitEachUser } from '../limits.js';
 
+// Each one spends some of the quota that a store gives the whole server.
+const RECEIPTS_PER_MINUTE = 60;
 const RECEIPT = object({ store: requiredText(20), receipt: requiredText(20_000) });
 
 export const requireEntitlement =
@@ -20,6 +23,6 @@ export const entitlementRoutes = ({ subscriptions }) =>
     .get('/', async (req, res) => {
       res.json({ entitlement: await subscriptions.current(req.entitlementRow) });
     })
-    .post('/', json(), async (req, res) => {
+    .post('/', limitEachUser(RECEIPTS_PER_MINUTE), json(), async (req, res) => {
       res.json({ entitlement: await subscriptions.redeem(req.userId, bodyOf(req, RECEIPT)) });
     });
