@@ -12,7 +12,7 @@ import {
 } from './format';
 import { t } from '.';
 
-export function describeRepeat(repeat) {
+function describeRepeat(repeat) {
   if (repeat.type === 'timesPerWeek') return t('action.timesAWeek', { count: repeat.count });
   if (repeat.type === 'daily') return t('action.daily');
   return repeat.days.map((weekday) => formatWeekday(weekday, 'short')).join(', ');
