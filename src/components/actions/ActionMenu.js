@@ -11,7 +11,6 @@ import {
   selectMilestoneView,
 } from '../../redux/selectors/plan';
 import { changeAction, copyTaskMonthly, deleteAction } from '../../redux/thunks/actions';
-import { deleteRecord } from '../../redux/thunks/items';
 import { putOffAction } from '../../redux/thunks/ticks';
 import { MilestoneChooser } from '../milestones/MilestoneChooser';
 import { MenuSheet } from '../sheets/MenuSheet';
@@ -21,10 +20,12 @@ import { useEdit, useOpenEditor } from '../useEdit';
 import { useItemCommands } from '../useItemCommands';
 import { useOpenedWith } from '../useOpenedWith';
 import { useAmountSheets } from './useAmountSheets';
+import { useUntick } from './useTick';
 
 /** What can be done about the action on one day. */
 function useDayItems(action, day, completion) {
   const run = useEdit();
+  const untick = useUntick();
   const { askToTick, askToCorrect, askToAddMore } = useAmountSheets();
   const { view, today, isDueToday } = useOpenedWith((state) => ({
     view: selectMilestoneView(state, (completion ?? action).milestoneId),
@@ -49,7 +50,7 @@ function useDayItems(action, day, completion) {
       {
         icon: 'undo',
         label: t('action.untick'),
-        onPress: () => run(deleteRecord(completion), t('action.unticked', { title })),
+        onPress: () => untick(action, completion),
       },
     ];
   }

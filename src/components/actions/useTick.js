@@ -2,8 +2,9 @@ import { useStore } from 'react-redux';
 import { t } from '../../i18n';
 import { selectCompletion } from '../../redux/selectors/days';
 import { refreshToday } from '../../redux/thunks/calendar';
+import { deleteRecord } from '../../redux/thunks/items';
 import { toggleAction } from '../../redux/thunks/ticks';
-import { useEditGuard } from '../useEdit';
+import { useEdit, useEditGuard } from '../useEdit';
 import { useAmountSheets } from './useAmountSheets';
 import { useProgressEdit } from './useProgressEdit';
 
@@ -28,4 +29,10 @@ export function useTick() {
         plainNotice,
       );
     });
+}
+
+/** Unticks by completion, which also reaches a task done too long ago to be in the store. */
+export function useUntick() {
+  const run = useEdit();
+  return ({ title }, completion) => run(deleteRecord(completion), t('action.unticked', { title }));
 }

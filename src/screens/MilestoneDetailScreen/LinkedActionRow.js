@@ -1,19 +1,16 @@
 import { isBenched } from '../../../core/bench';
 import { ActionMenu } from '../../components/actions/ActionMenu';
 import { ActionRow } from '../../components/actions/ActionRow';
-import { useTick } from '../../components/actions/useTick';
-import { useEdit } from '../../components/useEdit';
+import { useTick, useUntick } from '../../components/actions/useTick';
 import { t } from '../../i18n';
 import { describeEffect, describeSchedule } from '../../i18n/describe';
 import { formatDay, formatNearDay, joinDetails } from '../../i18n/format';
-import { deleteRecord } from '../../redux/thunks/items';
 
 export function LinkedActionRow({ action, completion, view, today }) {
   const tick = useTick();
-  const run = useEdit();
+  const untick = useUntick();
   const isDoneTask = action.kind === 'task' && Boolean(completion);
   const startsLater = action.kind === 'habit' && action.startDate > today;
-  const reopen = () => run(deleteRecord(completion), t('action.unticked', { title: action.title }));
 
   return (
     <ActionRow
@@ -30,7 +27,7 @@ export function LinkedActionRow({ action, completion, view, today }) {
       )}
       done={Boolean(completion)}
       disabled={view.benched || isBenched(action)}
-      onPress={isDoneTask ? reopen : () => tick(action)}
+      onPress={() => (isDoneTask ? untick(action, completion) : tick(action))}
       menu={<ActionMenu isPlanning action={action} completion={completion} />}
     />
   );

@@ -11,7 +11,7 @@ import { useOpenedWith } from '../../components/useOpenedWith';
 import { t } from '../../i18n';
 import { queries } from '../../redux/queries';
 import { selectMarksOf } from '../../redux/selectors/days';
-import { selectActionsOf } from '../../redux/selectors/plan';
+import { selectActionsOf, selectRunningHabitsOf } from '../../redux/selectors/plan';
 import { LinkedActionRow } from './LinkedActionRow';
 
 const UNFOLDED_TASKS = 12;
@@ -49,6 +49,7 @@ export function LinkedActions({ view, finishedCount, today }) {
   const milestoneId = view.milestone.id;
   const openEditor = useOpenEditor();
   const actions = useSelector((state) => selectActionsOf(state, milestoneId));
+  const habits = useSelector((state) => selectRunningHabitsOf(state, milestoneId));
   const marksOf = useSelector(selectMarksOf);
   const marksWhenOpened = useOpenedWith(selectMarksOf);
 
@@ -69,7 +70,6 @@ export function LinkedActions({ view, finishedCount, today }) {
     ));
 
   const benched = actions.filter((action) => isBenched(action));
-  const habits = actions.filter((action) => action.kind === 'habit' && !isBenched(action));
   const tasks = actions
     .filter((action) => action.kind === 'task' && !isBenched(action) && isListed(action))
     .sort(byDueDate);
