@@ -12,6 +12,7 @@ const HORIZON_DAYS = MAX_BREAK_DAYS + MAX_REMINDERS;
  */
 export function remindersFor({ actions, marksOf, now, zone, dayStartHour }) {
   const reminding = actions.filter((action) => action.reminderTime);
+  if (reminding.length === 0) return [];
   const today = dayAt(now, zone, dayStartHour);
   const dueDays = reminding.map((action) => action.dueDate).filter((day) => day > today);
   const days = [...new Set([...daysFrom(today, addDays(today, HORIZON_DAYS)), ...dueDays])].sort();

@@ -31,8 +31,10 @@ export const selectCompletion = (state, action, day) =>
 export const selectIsDueToday = (state, action) =>
   isDue(action, selectMarksOf(state)(action.id), selectToday(state));
 
+const selectWeekAround = createSelector([(_, day) => day], (day) => daysOfWeek(weekOf(day)));
+
 export const selectTimesDoneInWeek = (state, actionId, day) =>
-  timesDoneIn(selectMarksOf(state)(actionId), daysOfWeek(weekOf(day)));
+  timesDoneIn(selectMarksOf(state)(actionId), selectWeekAround(state, day));
 
 export const selectAgenda = createSelector(
   [selectShownDay, selectToday, selectActionList, selectActiveActions, selectMarksOf],
